@@ -38,6 +38,7 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: { es2022: true },
+  globals: { atob: 'readonly', btoa: 'readonly' },
   ignorePatterns: ['build/', 'android/', 'ios/', 'vendor/', '!.*.js'],
   parserOptions: { ecmaVersion: 'latest', sourceType: 'module' },
   overrides: [

@@ -26,5 +26,5 @@ module.exports = {
     `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
   ],
   // The first screen test of a suite also compiles React Native's lazy modules.
-  testTimeout: 120000,
+  testTimeout: 60000,
 };

@@ -1,0 +1,23 @@
+/** Folds case, accents and typographic quotes, which people omit in a search. */
+export function normalizeSearchText(text) {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/×/g, 'x')
+    .toLowerCase();
+}
+
+/**
+ * Keeps the items that contain every word of `query`, read as literal text.
+ * `getSearchText(item)` returns text from normalizeSearchText.
+ */
+export function filterByQuery(items, query, getSearchText) {
+  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  return words.reduce(
+    (matches, word) =>
+      matches.filter(item => getSearchText(item).includes(word)),
+    items,
+  );
+}
