@@ -1,0 +1,50 @@
+/** Adapter over react-native-fs. Every `path` is absolute, without a scheme. */
+export function createFileService({ fileSystem, getFileUrl }) {
+  // iOS moves the app's container on update, so records store relative paths.
+  function getDocumentPath(relativePath) {
+    return `${fileSystem.DocumentDirectoryPath}/${relativePath}`;
+  }
+
+  async function getByteCount(path) {
+    const { size } = await fileSystem.stat(path);
+    return size;
+  }
+
+  return {
+    cacheDirectory: fileSystem.CachesDirectoryPath,
+    temporaryDirectory: fileSystem.TemporaryDirectoryPath.replace(/\/$/, ''),
+    getDocumentPath,
+    getByteCount,
+    getUrl: getFileUrl,
+    getDocumentUrl: relativePath => getFileUrl(getDocumentPath(relativePath)),
+    getPathFromUrl: url => decodeURIComponent(url.replace(/^file:\/\//, '')),
+    hasPath: path => fileSystem.exists(path),
+    createDirectory: path => fileSystem.mkdir(path),
+    copyFile: (sourcePath, targetPath) =>
+      fileSystem.copyFile(sourcePath, targetPath),
+    moveFile: (sourcePath, targetPath) =>
+      fileSystem.moveFile(sourcePath, targetPath),
+    writeBase64: (path, base64) => fileSystem.writeFile(path, base64, 'base64'),
+
+    /** Reads up to `maxByteCount` leading bytes as Latin-1 text. */
+    async readLeadingBytes(path, maxByteCount) {
+      // On Android a read must not run past the end of the file.
+      const byteCount = Math.min(maxByteCount, await getByteCount(path));
+      return byteCount === 0
+        ? ''
+        : atob(await fileSystem.read(path, byteCount, 0, 'base64'));
+    },
+
+    /** Lists the entry names of a directory; a missing directory has none. */
+    async listNames(path) {
+      return (await fileSystem.exists(path)) ? fileSystem.readdir(path) : [];
+    },
+
+    /** Removes a file or a directory tree; a missing path is not an error. */
+    async removePath(path) {
+      if (await fileSystem.exists(path)) {
+        await fileSystem.unlink(path);
+      }
+    },
+  };
+}

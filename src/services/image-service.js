@@ -1,0 +1,41 @@
+const JPEG_QUALITY = 92;
+
+/** Adapter over Image.getSize, the image resizer and Skia's file loader. */
+export function createImageService(
+  { getImageSize, imageResizer, skiaData },
+  files,
+) {
+  return {
+    /** Reads the displayed size, after EXIF rotation, without decoding pixels. */
+    async getPixelSize(path) {
+      const { width, height } = await getImageSize(files.getUrl(path));
+      return { widthPx: width, heightPx: height };
+    },
+
+    /** Writes an upright copy of `size` in `format`, 'png' or 'jpeg'. */
+    async writeResizedCopy({ sourcePath, targetPath, size, format }) {
+      const { path } = await imageResizer.createResizedImage(
+        files.getUrl(sourcePath),
+        size.widthPx,
+        size.heightPx,
+        format.toUpperCase(),
+        JPEG_QUALITY,
+      );
+      try {
+        await files.moveFile(path, targetPath);
+      } finally {
+        await files.removePath(path);
+      }
+    },
+
+    /** Loads the encoded bytes of a stored image as SkData. */
+    async loadEncodedData(relativePath) {
+      const path = files.getDocumentPath(relativePath);
+      // On Android, Data.fromURI never settles for a missing file.
+      if (!(await files.hasPath(path))) {
+        throw new Error(`No file at relativePath "${relativePath}"`);
+      }
+      return skiaData.fromURI(files.getUrl(path));
+    },
+  };
+}
