@@ -1,0 +1,58 @@
+import { formatRate } from '../domain/format/format-money';
+import { formatPercent } from '../domain/format/format-number';
+import { formatCount, joinDetails } from './common';
+
+export const COATING_LABELS = {
+  uncoated: 'Uncoated',
+  matte: 'Matte',
+  silk: 'Silk',
+  gloss: 'Gloss',
+};
+
+export const TEXTURE_LABELS = {
+  smooth: 'Smooth',
+  felt: 'Felt',
+  linen: 'Linen',
+  recycled: 'Recycled',
+};
+
+export const FINISH_KIND_LABELS = {
+  'laminate-matte': 'Matte laminate',
+  'laminate-gloss': 'Gloss laminate',
+  'spot-uv': 'Spot UV',
+  foil: 'Foil',
+  'round-corners': 'Round corners',
+  other: 'Other',
+};
+
+export const INK_LEVEL_LABELS = {
+  light: 'Light',
+  medium: 'Medium',
+  heavy: 'Heavy',
+};
+
+/** Descriptions of price-list options that several screens show. */
+export const optionStrings = {
+  weight: paper => `${paper.weightGsm} gsm`,
+  paper: paper =>
+    joinDetails(optionStrings.weight(paper), paper.coating, paper.texture),
+  sides: colorMode => (colorMode.sides === 2 ? 'both sides' : 'one side'),
+  days: tier =>
+    tier.businessDays === 0
+      ? 'Same day'
+      : formatCount(tier.businessDays, 'day'),
+  businessDays: tier =>
+    tier.businessDays === 0
+      ? 'same business day'
+      : formatCount(tier.businessDays, 'business day'),
+  surcharge: tier =>
+    tier.surchargePct === 0
+      ? 'no surcharge'
+      : `+${formatPercent(tier.surchargePct)}`,
+  finishRate({ perUnit, flatFee, isPerCopy }, currency) {
+    const rate = `${formatRate(perUnit, currency)} a ${
+      isPerCopy ? 'copy' : 'sheet'
+    }`;
+    return flatFee === 0 ? rate : `${rate} + ${formatRate(flatFee, currency)}`;
+  },
+};

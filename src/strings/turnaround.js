@@ -1,0 +1,21 @@
+import moment from 'moment';
+import { formatPercent } from '../domain/format/format-number';
+import { formatCount } from './common';
+
+export const turnaroundStrings = {
+  title: 'Turnaround',
+  readyIn: dayCount =>
+    dayCount === 0
+      ? 'Ready today'
+      : `Ready in ${formatCount(dayCount, 'calendar day')}, on`,
+  businessDaysOnly: 'Business days only',
+  holidayNote: '· allow for holidays',
+  weekday: date => moment.utc(date).format('ddd'),
+  dayOfMonth: date => moment.utc(date).format('D'),
+  describeSchedule: (today, readyDate) =>
+    `Ordered ${today}, ready ${readyDate}. Saturdays and Sundays are skipped.`,
+  surcharge: surchargePct =>
+    surchargePct === 0
+      ? 'No surcharge'
+      : `${formatPercent(surchargePct)} surcharge`,
+};
