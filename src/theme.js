@@ -34,6 +34,13 @@ export const inkColors = {
   black: '#1B1F24',
 };
 
+/** The colours where two process inks overlap. */
+export const overprintColors = {
+  red: '#EE3524',
+  green: '#1A9A3C',
+  blue: '#1F2F98',
+};
+
 export const breakdownColors = {
   base: colors.primary,
   paper: '#5B87C5',

@@ -1,0 +1,62 @@
+import { useContext, useEffect, useRef, useState } from 'react';
+import { FormContext } from './use-form';
+
+/**
+ * Connects a TextInput to a parsed value. The text stays as typed and every valid
+ * keystroke reaches `onChange` at once, because tapping Save on a phone does not
+ * blur the input. An error shows on blur or when the form is validated.
+ *
+ * @param {function} options.parse text to `{ value, notice }` or `{ error }`
+ * @param {function} options.format value to text
+ * @returns `{ inputProps, error, notice }`
+ */
+export function useParsedInput({ value, onChange, parse, format }) {
+  const registerInvalidField = useContext(FormContext);
+  const inputRef = useRef(null);
+  // The typed `text` and its `notice`, with the `value` in force after it.
+  const [entry, setEntry] = useState(null);
+  const [isErrorVisible, setErrorVisible] = useState(false);
+
+  if (entry && entry.value !== value) {
+    // Another control changed the value.
+    setEntry(null);
+  }
+  const text = entry?.text ?? (value === null ? '' : format(value));
+  const { error } = parse(text);
+  const isInvalid = Boolean(error);
+
+  useEffect(() => {
+    const field = {
+      showError: () => setErrorVisible(true),
+      focusInput: () => inputRef.current.focus(),
+    };
+    return isInvalid ? registerInvalidField?.(field) : undefined;
+  }, [isInvalid, registerInvalidField]);
+
+  function onChangeText(typedText) {
+    const result = parse(typedText);
+    setEntry({
+      text: typedText,
+      notice: result.notice,
+      value: result.error ? value : result.value,
+    });
+    if (!result.error) {
+      setErrorVisible(false);
+      onChange(result.value);
+    }
+  }
+
+  function onBlur() {
+    // A required field that the user only passed through waits for Save.
+    setErrorVisible(isInvalid && (isErrorVisible || entry !== null));
+    if (entry?.notice) {
+      setEntry({ ...entry, text: format(value) });
+    }
+  }
+
+  return {
+    inputProps: { ref: inputRef, value: text, onChangeText, onBlur },
+    error: isErrorVisible ? error : undefined,
+    notice: entry?.notice,
+  };
+}

@@ -1,0 +1,54 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Snackbar } from '@react-native-material/core';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
+import { hideMessage, selectMessage } from '../../store/session-slice';
+import { colors, spacing } from '../../theme';
+
+const DISPLAY_DURATION_MS = 4000;
+// Clears the pinned bars and the floating button.
+const BOTTOM_OFFSET = 104;
+
+export function MessageSnackbar() {
+  const dispatch = useDispatch();
+  const insets = useSafeAreaInsets();
+  const message = useSelector(selectMessage);
+
+  useEffect(() => {
+    if (!message) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const timeout = setTimeout(
+      () => dispatch(hideMessage()),
+      DISPLAY_DURATION_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [dispatch, message]);
+
+  return (
+    message && (
+      <View
+        style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      >
+        <Snackbar
+          message={message.text}
+          style={styles.snackbar}
+          testID="snackbar"
+        />
+      </View>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  snackbar: { width: '100%', maxWidth: 480, backgroundColor: colors.text },
+});
