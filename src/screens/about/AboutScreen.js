@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { version } from '../../../app.json';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Screen, ScrollBody } from '../../components/Screen';
+import { Caption, Heading, Text } from '../../components/Text';
+import { aboutStrings } from '../../strings/about';
+import { commonStrings } from '../../strings/common';
+import { spacing } from '../../theme';
+
+export function AboutScreen() {
+  return (
+    <Screen title={aboutStrings.title}>
+      <ScrollBody tabIndex={0}>
+        <View style={styles.identity}>
+          <Heading variant="total" isCentered>
+            {commonStrings.appName}
+          </Heading>
+          <Text isCentered>{aboutStrings.version(version)}</Text>
+          <Caption isCentered>{aboutStrings.origin}</Caption>
+        </View>
+        {aboutStrings.sections.map(({ icon, title, text }) => (
+          <Card key={title} style={styles.section}>
+            <Row style={styles.section}>
+              <Icon name={icon} />
+              <Heading style={styles.title}>{title}</Heading>
+            </Row>
+            <Text>{text}</Text>
+          </Card>
+        ))}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { gap: spacing.xs, padding: spacing.lg },
+  section: { gap: spacing.sm },
+  title: { flexShrink: 1 },
+});

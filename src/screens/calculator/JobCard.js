@@ -1,0 +1,84 @@
+import { StyleSheet, TextInput } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { StatusBadge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { FieldFrame, fieldStyles } from '../../components/fields/FieldFrame';
+import { useParsedInput } from '../../components/fields/use-parsed-input';
+import { Icon } from '../../components/Icon';
+import { JobThumbnail } from '../../components/JobThumbnail';
+import { Fill, Row } from '../../components/Row';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { MAX_JOB_NAME_LENGTH } from '../../domain/format/limits';
+import { parseText } from '../../domain/format/parse-text';
+import { PRODUCT_TYPES } from '../../domain/jobs/job';
+import { editJob } from '../../store/job-editor-thunks';
+import {
+  selectJobOptions,
+  selectWorkingJob,
+} from '../../store/working-job-selectors';
+import { calculatorStrings } from '../../strings/calculator';
+import { describeFieldProblem } from '../../strings/fields';
+import { jobStrings, PRODUCT_TYPE_LABELS } from '../../strings/job';
+import { colors, fonts, spacing, typography } from '../../theme';
+
+function NameField({ job }) {
+  const dispatch = useDispatch();
+  const size = useSelector(state => selectJobOptions(state).size);
+  const { inputProps, error } = useParsedInput({
+    value: job.name,
+    onChange: name => dispatch(editJob({ name })),
+    parse: text => parseText(text, MAX_JOB_NAME_LENGTH),
+    format: String,
+  });
+  return (
+    <FieldFrame error={error && describeFieldProblem(error)}>
+      <Row style={styles.nameRow}>
+        <TextInput
+          aria-label={calculatorStrings.jobName}
+          placeholder={jobStrings.getDefaultName(size, job.productType)}
+          placeholderTextColor={colors.textSecondary}
+          returnKeyType="done"
+          style={[fieldStyles.input, styles.name]}
+          testID="job-name-field"
+          {...inputProps}
+        />
+        <Icon name="pencil-outline" size={18} color="textSecondary" />
+      </Row>
+    </FieldFrame>
+  );
+}
+
+export function JobCard() {
+  const dispatch = useDispatch();
+  const job = useSelector(selectWorkingJob);
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <JobThumbnail job={job} />
+        <Fill>
+          <NameField job={job} />
+          <Row>
+            <StatusBadge status={job.status} testID="job-status" />
+          </Row>
+        </Fill>
+      </Row>
+      <SegmentedControl
+        label={calculatorStrings.productType}
+        values={PRODUCT_TYPES}
+        labels={PRODUCT_TYPE_LABELS}
+        value={job.productType}
+        onChange={productType => dispatch(editJob({ productType }))}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+  nameRow: { gap: spacing.xs, marginTop: -spacing.sm },
+  name: {
+    fontFamily: fonts.bold,
+    fontSize: typography.title.fontSize,
+    color: colors.primary,
+  },
+});

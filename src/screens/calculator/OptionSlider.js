@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { useAlternativePrice } from '../../components/hooks/use-alternative-price';
+import { Icon } from '../../components/Icon';
+import { ChoiceRow } from '../../components/ListRow';
+import { ListSheet } from '../../components/overlays/ListSheet';
+import { Slider } from '../../components/Slider';
+import { Caption, Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { JOB_FIELDS_BY_GROUP } from '../../domain/price-list/price-list';
+import { selectPriceList } from '../../store/data-slice';
+import { editJob } from '../../store/job-editor-thunks';
+import { selectWorkingJob } from '../../store/working-job-selectors';
+import { calculatorStrings } from '../../strings/calculator';
+import { spacing } from '../../theme';
+
+function OptionRow({ changes, isSelected, ...props }) {
+  const { differenceText } = useAlternativePrice(changes);
+  return (
+    <ChoiceRow
+      isSelected={isSelected}
+      value={isSelected ? '' : differenceText}
+      {...props}
+    />
+  );
+}
+
+/** Chooses the job's option from `group` with a slider, or from the full list. */
+export function OptionSlider({ group, label, describeOption, testID }) {
+  const dispatch = useDispatch();
+  const jobField = JOB_FIELDS_BY_GROUP[group];
+  const options = useSelector(state => selectPriceList(state)[group]);
+  const selectedId = useSelector(state => selectWorkingJob(state)[jobField]);
+  const [isListOpen, setListOpen] = useState(false);
+  const index = options.findIndex(option => option.id === selectedId);
+  const selectedOption = options[index];
+
+  function selectOption(option) {
+    dispatch(editJob({ [jobField]: option.id }));
+    setListOpen(false);
+  }
+
+  return (
+    <View>
+      <Touchable
+        aria-label={calculatorStrings.showAllOptions(
+          label,
+          selectedOption.label,
+        )}
+        onPress={() => setListOpen(true)}
+        style={styles.header}
+      >
+        <Text color="textSecondary" style={styles.label}>
+          {label}
+        </Text>
+        <Caption numberOfLines={1} style={styles.value}>
+          <Text variant="heading" color="primary">
+            {selectedOption.label}
+          </Text>
+          {`  ${describeOption(selectedOption)}`}
+        </Caption>
+        <Icon name="chevron-down" size={18} color="textSecondary" />
+      </Touchable>
+      {options.length > 1 && (
+        <View style={styles.slider}>
+          <Slider
+            label={label}
+            valueText={`${selectedOption.label}, ${describeOption(
+              selectedOption,
+            )}`}
+            stopCount={options.length}
+            index={index}
+            onChange={optionIndex => selectOption(options[optionIndex])}
+            testID={testID}
+          />
+        </View>
+      )}
+      {isListOpen && (
+        <ListSheet
+          title={label}
+          items={options}
+          getSearchText={option => `${option.label} ${describeOption(option)}`}
+          renderRow={option => (
+            <OptionRow
+              title={option.label}
+              detail={describeOption(option)}
+              changes={{ [jobField]: option.id }}
+              isSelected={option === selectedOption}
+              onPress={() => selectOption(option)}
+            />
+          )}
+          onClose={() => setListOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
+  label: { marginRight: spacing.sm },
+  // One line, so that the track does not move while it is dragged.
+  value: { flex: 1, textAlign: 'right', lineHeight: 22 },
+  slider: {
+    marginTop: -spacing.md,
+    marginBottom: -spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+});

@@ -1,0 +1,106 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { ListCardSegment } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { SearchField } from '../../components/fields/SearchField';
+import { Fill } from '../../components/Row';
+import { ListBody } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { JOB_STATUSES } from '../../domain/jobs/job';
+import { selectJobsNewestFirst } from '../../store/job-list-selectors';
+import { homeStrings } from '../../strings/home';
+import { STATUS_LABELS } from '../../strings/job';
+import { shadows, spacing } from '../../theme';
+import { filterJobs } from './filter-jobs';
+import { HomeNotices } from './HomeNotices';
+import { JobActionSheet } from './JobActionSheet';
+import { JobRow } from './JobRow';
+import { StartButton } from './StartButton';
+
+const NO_FILTER = { query: '', status: 'all' };
+const STATUS_FILTERS = ['all', ...JOB_STATUSES];
+const STATUS_FILTER_LABELS = { all: homeStrings.allStatuses, ...STATUS_LABELS };
+const FLOATING_BUTTON_HEIGHT = 56;
+
+export function JobList() {
+  const insets = useSafeAreaInsets();
+  const jobs = useSelector(selectJobsNewestFirst);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [actionJob, setActionJob] = useState(null);
+  const visibleJobs = useMemo(() => filterJobs(jobs, filter), [jobs, filter]);
+  const buttonBottom = insets.bottom + spacing.lg;
+
+  const header = (
+    <>
+      <HomeNotices />
+      <SearchField
+        label={homeStrings.search}
+        value={filter.query}
+        onChange={query => setFilter({ ...filter, query })}
+      />
+      <SegmentedControl
+        label={homeStrings.statusFilter}
+        values={STATUS_FILTERS}
+        labels={STATUS_FILTER_LABELS}
+        value={filter.status}
+        onChange={status => setFilter({ ...filter, status })}
+      />
+    </>
+  );
+
+  const noResults = (
+    <EmptyState
+      icon="magnify"
+      title={homeStrings.noResultsTitle}
+      message={homeStrings.noResultsMessage}
+    >
+      <Button
+        label={homeStrings.showAllJobs}
+        variant="secondary"
+        onPress={() => setFilter(NO_FILTER)}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <Fill>
+      <ListBody
+        header={header}
+        data={visibleJobs}
+        keyExtractor={job => job.id}
+        renderItem={({ item, index }) => (
+          <ListCardSegment
+            isFirst={index === 0}
+            isLast={index === visibleJobs.length - 1}
+          >
+            <JobRow job={item} onShowActions={setActionJob} />
+          </ListCardSegment>
+        )}
+        ListEmptyComponent={noResults}
+        bottomPadding={buttonBottom + FLOATING_BUTTON_HEIGHT + spacing.lg}
+        testID="job-list"
+      />
+      {visibleJobs.length > 0 && (
+        <StartButton
+          priceListLabel={homeStrings.completePriceList}
+          style={[styles.floatingButton, { bottom: buttonBottom }]}
+        />
+      )}
+      {actionJob && (
+        <JobActionSheet job={actionJob} onClose={() => setActionJob(null)} />
+      )}
+    </Fill>
+  );
+}
+
+const styles = StyleSheet.create({
+  floatingButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    minHeight: FLOATING_BUTTON_HEIGHT,
+    boxShadow: shadows.floating,
+  },
+});

@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { Slider } from '../../components/Slider';
+import { SliderStopLabels } from '../../components/SliderStopLabels';
+import { SurchargeHeader } from '../../components/SurchargeHeader';
+import { optionStrings } from '../../strings/options';
+import { turnaroundStrings } from '../../strings/turnaround';
+
+const MAX_LABEL_COUNT = 4;
+
+/** A slider over `tiers`, which are ordered fastest first. */
+export function TimelineCard({ tiers, selectedTier, onSelect }) {
+  const labelledTiers =
+    tiers.length > MAX_LABEL_COUNT ? [tiers[0], tiers.at(-1)] : tiers;
+  const businessDays = optionStrings.businessDays(selectedTier);
+  return (
+    <Card style={styles.card}>
+      <SurchargeHeader
+        title={selectedTier.label}
+        detail={businessDays}
+        lineKey="turnaround"
+        surchargeText={turnaroundStrings.surcharge(selectedTier.surchargePct)}
+      />
+      {tiers.length > 1 && (
+        <>
+          <Slider
+            label={turnaroundStrings.title}
+            valueText={`${selectedTier.label}, ${businessDays}`}
+            stopCount={tiers.length}
+            index={tiers.indexOf(selectedTier)}
+            onChange={index => onSelect(tiers[index])}
+            testID="turnaround-slider"
+          />
+          <SliderStopLabels
+            stops={labelledTiers.map(tier => ({
+              title: tier.label,
+              detail: optionStrings.days(tier),
+            }))}
+            index={labelledTiers.indexOf(selectedTier)}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+});
