@@ -1,0 +1,35 @@
+import { Skia } from '@shopify/react-native-skia';
+import { createFakeFileSystem } from '../../test/fakes/file-system';
+import { setFaultEnabled } from './faults';
+import { loadFileEntries } from './file-entries';
+import { createImageResizer, getImageSize } from './images';
+import { createMMKV } from './mmkv';
+import { createImagePicker } from './picker';
+
+/** Creates a browser stand-in for each library that index.js hands in. */
+export async function createBrowserLibraries() {
+  const fileEntries = await loadFileEntries();
+
+  async function downloadFile({ url }) {
+    const path = url.replace('file://', '');
+    const link = document.createElement('a');
+    link.href = fileEntries.getUrl(path);
+    link.download = path.split('/').at(-1);
+    link.click();
+  }
+
+  return {
+    createMMKV,
+    fileSystem: createFakeFileSystem(fileEntries),
+    getFileUrl: path => fileEntries.getUrl(path),
+    getImageSize,
+    imageResizer: createImageResizer(fileEntries),
+    launchImageLibrary: createImagePicker(fileEntries),
+    // Stands for the user granting access in the system settings.
+    linking: {
+      openSettings: async () => setFaultEnabled('denyPermission', false),
+    },
+    share: { open: downloadFile },
+    skiaData: Skia.Data,
+  };
+}

@@ -1,0 +1,81 @@
+import { Skia } from '@shopify/react-native-skia';
+import { createImageBytes, decodeImageBytes } from '../images';
+import { createFakeFileSystem } from './file-system';
+import { createFakeMmkv } from './mmkv';
+
+const PICKER_COPY_PATH = '/tmp/0F8FAD5B-D9CB-469F-A165-70867728950E.jpg';
+
+/** Creates fakes of everything that index.js hands to createServices, plus `mmkv`. */
+export function createFakeLibraries() {
+  const mmkv = createFakeMmkv();
+  const fileSystem = createFakeFileSystem();
+  const getBytes = url =>
+    fileSystem.entries.get(/^file:\/\/(.*)/.exec(url)?.[1]);
+  let resizedImageCount = 0;
+
+  async function getImageSize(url) {
+    const image = decodeImageBytes(getBytes(url));
+    return { width: image.width(), height: image.height() };
+  }
+
+  async function createResizedImage(url, widthPx, heightPx, format) {
+    const image = decodeImageBytes(getBytes(url));
+    function draw(canvas) {
+      canvas.scale(widthPx / image.width(), heightPx / image.height());
+      canvas.drawImage(image, 0, 0);
+    }
+    const path = `/caches/resized-${resizedImageCount++}.${format}`;
+    fileSystem.entries.set(
+      path,
+      createImageBytes({
+        widthPx,
+        heightPx,
+        color: 'transparent',
+        format,
+        draw,
+      }),
+    );
+    image.dispose();
+    return { path, uri: `file://${path}` };
+  }
+
+  // As on Android, the promise never settles for a missing file.
+  function fromURI(url) {
+    return new Promise(resolve => {
+      if (getBytes(url)) {
+        resolve(Skia.Data.fromBytes(getBytes(url)));
+      }
+    });
+  }
+
+  return {
+    mmkv,
+    createMMKV: jest.fn(() => mmkv),
+    fileSystem,
+    getFileUrl: path => `file://${path}`,
+    getImageSize: jest.fn(getImageSize),
+    imageResizer: { createResizedImage: jest.fn(createResizedImage) },
+    launchImageLibrary: jest.fn(async () => ({ didCancel: true })),
+    linking: { openSettings: jest.fn(async () => {}) },
+    share: { open: jest.fn(async () => ({ success: true })) },
+    skiaData: { fromURI },
+  };
+}
+
+/** Makes the next pick return `bytes`, in a temporary copy that iOS labels as JPEG. */
+export function queuePickedFile(libraries, { bytes, fileName = 'design.png' }) {
+  libraries.launchImageLibrary.mockImplementationOnce(async () => {
+    libraries.fileSystem.entries.set(PICKER_COPY_PATH, bytes);
+    return {
+      assets: [
+        {
+          uri: `file://${PICKER_COPY_PATH}`,
+          fileName,
+          type: 'image/jpg',
+          width: 0,
+          height: 0,
+        },
+      ],
+    };
+  });
+}
