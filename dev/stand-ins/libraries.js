@@ -1,4 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
+import boldFontUrl from '../../fonts/Arimo-Bold.ttf?url';
+import regularFontUrl from '../../fonts/Arimo-Regular.ttf?url';
+import { fonts } from '../../src/theme';
 import { createFakeFileSystem } from '../../test/fakes/file-system';
 import { setFaultEnabled } from './faults';
 import { loadFileEntries } from './file-entries';
@@ -21,6 +24,7 @@ export async function createBrowserLibraries() {
   return {
     createMMKV,
     fileSystem: createFakeFileSystem(fileEntries),
+    fontUrls: { [fonts.regular]: regularFontUrl, [fonts.bold]: boldFontUrl },
     getFileUrl: path => fileEntries.getUrl(path),
     getImageSize,
     imageResizer: createImageResizer(fileEntries),

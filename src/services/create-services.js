@@ -1,4 +1,5 @@
 import { createFileService } from './file-service';
+import { createFontService } from './font-service';
 import { createImageService } from './image-service';
 import { createKeyValueStore } from './key-value-store';
 import { createPickerService } from './picker-service';
@@ -9,6 +10,7 @@ export function createServices(libraries) {
   const files = createFileService(libraries);
   return {
     files,
+    fonts: createFontService(libraries),
     images: createImageService(libraries, files),
     keyValueStore: createKeyValueStore(libraries),
     picker: createPickerService(libraries, files),

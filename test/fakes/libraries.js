@@ -1,9 +1,22 @@
+import { readFileSync } from 'node:fs';
 import { Skia } from '@shopify/react-native-skia';
+import { fonts } from '../../src/theme';
 import { createImageBytes, decodeImageBytes } from '../images';
 import { createFakeFileSystem } from './file-system';
 import { createFakeMmkv } from './mmkv';
 
 const PICKER_COPY_PATH = '/tmp/0F8FAD5B-D9CB-469F-A165-70867728950E.jpg';
+
+const FONT_URLS = {
+  [fonts.regular]: 'fonts/Arimo-Regular.ttf',
+  [fonts.bold]: 'fonts/Arimo-Bold.ttf',
+};
+
+function readBundledFile(url) {
+  return Object.values(FONT_URLS).includes(url)
+    ? readFileSync(`${__dirname}/../../${url}`)
+    : undefined;
+}
 
 /** Creates fakes of everything that index.js hands to createServices, plus `mmkv`. */
 export function createFakeLibraries() {
@@ -41,9 +54,10 @@ export function createFakeLibraries() {
 
   // As on Android, the promise never settles for a missing file.
   function fromURI(url) {
+    const bytes = readBundledFile(url) ?? getBytes(url);
     return new Promise(resolve => {
-      if (getBytes(url)) {
-        resolve(Skia.Data.fromBytes(getBytes(url)));
+      if (bytes) {
+        resolve(Skia.Data.fromBytes(bytes));
       }
     });
   }
@@ -52,6 +66,7 @@ export function createFakeLibraries() {
     mmkv,
     createMMKV: jest.fn(() => mmkv),
     fileSystem,
+    fontUrls: FONT_URLS,
     getFileUrl: path => `file://${path}`,
     getImageSize: jest.fn(getImageSize),
     imageResizer: { createResizedImage: jest.fn(createResizedImage) },
