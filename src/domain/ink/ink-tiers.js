@@ -11,3 +11,10 @@ export function getInkTier(priceList, level) {
   const hasLevel = tier => tier.level === level;
   return priceList.inkTiers.find(hasLevel) ?? DEFAULT_INK_TIERS.find(hasLevel);
 }
+
+/** Returns the first level whose tier reaches `coveragePct`, otherwise 'heavy'. */
+export function suggestInkLevel(priceList, coveragePct) {
+  const reachesCoverage = level =>
+    getInkTier(priceList, level).coveragePct >= coveragePct;
+  return INK_LEVELS.find(reachesCoverage) ?? 'heavy';
+}

@@ -1,0 +1,59 @@
+import { decodeImageFile } from '../support/image-files.mjs';
+import { importAppModules } from '../support/import-app-modules.mjs';
+import { skiaExports } from '../support/skia.mjs';
+
+const { AlphaType, ColorType, FilterMode, ImageFormat, MipmapMode, Skia } =
+  skiaExports;
+const { fitPixelSize } = await importAppModules([
+  'src/domain/preflight/image-file.js',
+]);
+
+// The values that the app passes to the phone's resizer.
+const PREVIEW_SIDE_PX = 2048;
+const JPEG_QUALITY = 92;
+
+/** Draws `image` at `size` over `backgroundColor`, and disposes of `image`. */
+function redrawImage(image, size, backgroundColor) {
+  const surface = Skia.Surface.Make(size.widthPx, size.heightPx);
+  const canvas = surface.getCanvas();
+  canvas.clear(Skia.Color(backgroundColor));
+  canvas.scale(size.widthPx / image.width(), size.heightPx / image.height());
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
+  const snapshot = surface.makeImageSnapshot();
+  surface.dispose();
+  image.dispose();
+  return snapshot;
+}
+
+function decodeRgbPixels(bytes, size) {
+  const image = redrawImage(
+    Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes)),
+    size,
+    'white',
+  );
+  const rgbaPixels = image.readPixels(0, 0, {
+    width: size.widthPx,
+    height: size.heightPx,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  });
+  image.dispose();
+  return rgbaPixels.filter((_, index) => index % 4 !== 3);
+}
+
+/**
+ * Makes the preview that the app would store for the file at `imagePath`. Returns
+ * its `size`, its encoded `bytes` and its `rgbPixels` over white.
+ */
+export function createPreview(imagePath) {
+  const original = decodeImageFile(imagePath);
+  const size = fitPixelSize(
+    { widthPx: original.width(), heightPx: original.height() },
+    PREVIEW_SIDE_PX,
+  );
+  const preview = redrawImage(original, size, 'transparent');
+  const format = /\.png$/i.test(imagePath) ? ImageFormat.PNG : ImageFormat.JPEG;
+  const bytes = preview.encodeToBytes(format, JPEG_QUALITY);
+  preview.dispose();
+  return { size, bytes, rgbPixels: decodeRgbPixels(bytes, size) };
+}

@@ -1,0 +1,62 @@
+import {
+  AlphaType,
+  ColorType,
+  FilterMode,
+  MipmapMode,
+  Skia,
+} from '@shopify/react-native-skia';
+import { estimateInkCoverage } from '../../domain/ink/estimate-ink-coverage';
+import { decodeStoredImage } from '../decode-stored-image';
+
+const SAMPLES_PER_SIDE = 128;
+// Rotated by one step over its length, the grid gives each sample its own row
+// and column, so that it cannot align with rules, stripes or lines of text.
+const GRID_ANGLE_DEGREES = (Math.atan(1 / SAMPLES_PER_SIDE) * 180) / Math.PI;
+
+/**
+ * Returns RGBA point samples of the `crop` of `image`, or null if Skia is out of
+ * memory. Pixels are not averaged, because ink is not linear in RGB: black text
+ * on white needs more black ink than the grey that it averages to.
+ */
+function samplePixels(image, crop) {
+  const surface = Skia.Surface.Make(SAMPLES_PER_SIDE, SAMPLES_PER_SIDE);
+  if (!surface) {
+    return null;
+  }
+  const canvas = surface.getCanvas();
+  canvas.clear(Skia.Color('transparent'));
+  canvas.rotate(GRID_ANGLE_DEGREES, SAMPLES_PER_SIDE / 2, SAMPLES_PER_SIDE / 2);
+  canvas.scale(
+    SAMPLES_PER_SIDE / (crop.width * image.width()),
+    SAMPLES_PER_SIDE / (crop.height * image.height()),
+  );
+  canvas.drawImageOptions(
+    image,
+    -crop.x * image.width(),
+    -crop.y * image.height(),
+    FilterMode.Nearest,
+    MipmapMode.None,
+  );
+  const rgbaPixels = canvas.readPixels(0, 0, {
+    width: SAMPLES_PER_SIDE,
+    height: SAMPLES_PER_SIDE,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  });
+  surface.dispose();
+  return rgbaPixels;
+}
+
+/**
+ * Resolves to the ink estimate of the stored image at `uri` within `crop` (see
+ * getTrimCrop), or to null if the image cannot be read.
+ */
+export async function estimateDesignInk(imageService, uri, crop) {
+  const image = await decodeStoredImage(imageService, uri);
+  if (!image) {
+    return null;
+  }
+  const rgbaPixels = samplePixels(image, crop);
+  image.dispose();
+  return rgbaPixels && estimateInkCoverage(rgbaPixels);
+}
