@@ -1,0 +1,86 @@
+import { formatPercent } from '../domain/format/format-number';
+import { INK_LEVEL_LABELS } from './options';
+
+export const INK_LABELS = {
+  cyan: 'Cyan',
+  magenta: 'Magenta',
+  yellow: 'Yellow',
+  black: 'Black',
+};
+
+/** What to expect of each ink level, by the paper's coating. */
+export const QUALITY_NOTES = {
+  uncoated: {
+    light:
+      'Uncoated paper suits light coverage. Expect a soft, natural look that is easy to write on.',
+    medium:
+      'Uncoated paper absorbs ink, so medium coverage prints a little darker and less vivid than on screen.',
+    heavy:
+      'Heavy coverage on uncoated paper may look dull and dry slowly. A silk or gloss paper keeps dark colours rich.',
+  },
+  matte: {
+    light:
+      'Matte paper suits light coverage. Expect sharp text that reads without glare.',
+    medium:
+      'Matte paper holds medium coverage well. Expect even, slightly muted colour.',
+    heavy:
+      'Heavy coverage on matte paper scuffs easily and takes longer to dry. A laminate protects dark areas.',
+  },
+  silk: {
+    light:
+      'Silk paper suits light coverage. Expect clean tints, sharp text and quick drying.',
+    medium:
+      'Silk paper holds medium coverage well. Expect crisp colour and normal drying.',
+    heavy:
+      'Heavy coverage looks rich on silk paper, but dark areas can rub or crack on a fold. A laminate protects them.',
+  },
+  gloss: {
+    light:
+      'Gloss paper keeps light coverage bright and sharp. Glare can make long text harder to read.',
+    medium:
+      'Gloss paper holds medium coverage well. Expect vivid colour and fine detail in photos.',
+    heavy:
+      'Gloss paper carries heavy coverage best. Expect deep colour, though dark areas show fingerprints.',
+  },
+};
+
+export const inkStrings = {
+  title: 'Ink coverage',
+  toolLabel: 'Ink',
+  surcharge: surchargePct =>
+    surchargePct === 0
+      ? 'No ink surcharge'
+      : `${formatPercent(surchargePct)} ink surcharge`,
+  swatchCaption: paper => `On ${paper.label}`,
+  describeSwatch: (coveragePct, paper) =>
+    `Magnified print dots at ${formatPercent(coveragePct)} coverage on ${
+      paper.label
+    }`,
+
+  noDesignTitle: 'Not sure which level?',
+  noDesignMessage: 'Attach your design to see how much of each ink it uses.',
+  chooseDesign: 'Choose design',
+  estimateTitle: 'Estimated from your design',
+  estimating: 'Measuring the ink…',
+  unreadableTitle: 'Could not read image',
+  unreadableMessage:
+    'The design’s file is missing or damaged. Choose it again to estimate its ink.',
+  coverage: coveragePct => `About ${formatPercent(coveragePct)} coverage`,
+  coverageScale: 'Solid black is about 100%',
+  matchesLevel: level => `Matches ${INK_LEVEL_LABELS[level]}`,
+  suggestsLevel: level => `Suggests ${INK_LEVEL_LABELS[level]}`,
+  acceptLevel(level, differenceText) {
+    const action = `Use ${INK_LEVEL_LABELS[level]}`;
+    return differenceText ? `${action} (${differenceText})` : action;
+  },
+  /** `sideNames` lists the sides that have a design: 'front', 'back' or both. */
+  describeBasis(colorMode, sideNames) {
+    const assumption = 'Assumes full-colour printing.';
+    if (colorMode.sides === 1) {
+      return assumption;
+    }
+    return sideNames.length === 2
+      ? `Average of front and back.\n${assumption}`
+      : `Only the ${sideNames[0]} has a design.\n${assumption}`;
+  },
+};
