@@ -30,6 +30,13 @@ export async function renderCalculator(data = buildJobData()) {
   return libraries;
 }
 
+/** Launches the app and opens the Price list. */
+export async function renderPriceList(data) {
+  const libraries = await renderApp(data);
+  await pressButton('Price list');
+  return libraries;
+}
+
 export function openJobRow(jobName = 'Harbour Nights') {
   return pressButton(new RegExp(`^${jobName}`));
 }

@@ -16,6 +16,7 @@ export function Chip({
   return (
     <Touchable
       role={role}
+      aria-label={detail ? `${label}, ${detail}` : label}
       aria-checked={role && isSelected}
       style={[styles.chip, isSelected && styles.selected]}
       {...props}

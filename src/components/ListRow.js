@@ -18,8 +18,11 @@ export function ListRow({
   ...props
 }) {
   const Container = props.onPress ? Touchable : View;
+  // An explicit label keeps the icons' glyphs out of what a screen reader says.
+  const label =
+    props.onPress && [title, detail, value].filter(Boolean).join(', ');
   return (
-    <Container style={styles.row} {...props}>
+    <Container aria-label={label} style={styles.row} {...props}>
       {leading}
       <View style={styles.content}>
         <View style={styles.text}>

@@ -30,6 +30,8 @@ export function useForm() {
 
   return {
     hasInvalidField: invalidFields.length > 0,
+    // Excludes required fields that are still untouched.
+    hasInvalidTypedText: invalidFields.some(field => field.isTyped),
     registerInvalidField,
     validateFields,
   };

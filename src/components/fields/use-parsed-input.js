@@ -24,14 +24,16 @@ export function useParsedInput({ value, onChange, parse, format }) {
   const text = entry?.text ?? (value === null ? '' : format(value));
   const { error } = parse(text);
   const isInvalid = Boolean(error);
+  const isTyped = entry !== null;
 
   useEffect(() => {
     const field = {
+      isTyped,
       showError: () => setErrorVisible(true),
       focusInput: () => inputRef.current.focus(),
     };
     return isInvalid ? registerInvalidField?.(field) : undefined;
-  }, [isInvalid, registerInvalidField]);
+  }, [isInvalid, isTyped, registerInvalidField]);
 
   function onChangeText(typedText) {
     const result = parse(typedText);
@@ -48,7 +50,7 @@ export function useParsedInput({ value, onChange, parse, format }) {
 
   function onBlur() {
     // A required field that the user only passed through waits for Save.
-    setErrorVisible(isInvalid && (isErrorVisible || entry !== null));
+    setErrorVisible(isInvalid && (isErrorVisible || isTyped));
     if (entry?.notice) {
       setEntry({ ...entry, text: format(value) });
     }
