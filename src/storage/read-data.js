@@ -1,5 +1,9 @@
 import { RECORD_VALIDATORS } from './record-validators';
-import { listUnreadableTables, storeRecoveryCopy } from './recovery-keys';
+import {
+  hasRecoveryCopy,
+  listUnreadableTables,
+  storeRecoveryCopy,
+} from './recovery-keys';
 import {
   convertTablesToData,
   FORMAT_VERSION,
@@ -27,7 +31,7 @@ function readTable(keyValueStore, tableName) {
     record => record !== null && isValid(record),
   );
   if (validRecords.length !== records?.length) {
-    storeRecoveryCopy(keyValueStore, tableName, rawText);
+    storeRecoveryCopy(keyValueStore, tableName);
   }
   return validRecords;
 }
@@ -46,8 +50,14 @@ export function readData(keyValueStore) {
   for (const tableName of Object.keys(RECORD_VALIDATORS)) {
     tables[tableName] = readTable(keyValueStore, tableName);
   }
+  const data = convertTablesToData(tables);
+  // A job needs no ink tier, so a lost one would lower prices unnoticed. Without
+  // an id the price list counts as incomplete until the user saves it again.
+  if (hasRecoveryCopy(keyValueStore, 'inkTiers')) {
+    data.priceList.id = null;
+  }
   return {
-    data: convertTablesToData(tables),
+    data,
     unreadableTables: listUnreadableTables(keyValueStore),
   };
 }

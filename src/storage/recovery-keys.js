@@ -5,12 +5,22 @@ function listKeys(keyValueStore, prefix) {
   return keyValueStore.getKeys().filter(key => key.startsWith(prefix));
 }
 
-/** Copies `rawText` to a new recovery key, unless one already holds it. */
-export function storeRecoveryCopy(keyValueStore, tableName, rawText) {
-  const tablePrefix = `${KEY_PREFIX}${tableName}.`;
-  const keys = listKeys(keyValueStore, tablePrefix);
-  if (!keys.some(key => keyValueStore.getString(key) === rawText)) {
-    keyValueStore.setString(tablePrefix + (keys.length + 1), rawText);
+/** Tests whether a recovery key holds the table's current text. */
+export function hasRecoveryCopy(keyValueStore, tableName) {
+  return listKeys(keyValueStore, `${KEY_PREFIX}${tableName}.`).some(
+    key => keyValueStore.getString(key) === keyValueStore.getString(tableName),
+  );
+}
+
+/** Copies the table's text to a new recovery key, unless one already holds it. */
+export function storeRecoveryCopy(keyValueStore, tableName) {
+  if (!hasRecoveryCopy(keyValueStore, tableName)) {
+    const tablePrefix = `${KEY_PREFIX}${tableName}.`;
+    const copyNumber = listKeys(keyValueStore, tablePrefix).length + 1;
+    keyValueStore.setString(
+      tablePrefix + copyNumber,
+      keyValueStore.getString(tableName),
+    );
   }
 }
 

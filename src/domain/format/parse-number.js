@@ -12,7 +12,7 @@ const CURRENCY_CODES = CURRENCIES.map(({ code }) => code).join('|');
 export const UNIT_PATTERNS = {
   // Minor units ("5p", "5¢") are rejected: ignoring one is a factor of 100.
   money: new RegExp(
-    `^([a-z]{0,3}[$£¥]|[\u20A0-\u20C0฿円元]|kr|zł|kč|ft|fr|rs|r|lei|${CURRENCY_CODES})\\.?$`,
+    `^([a-z]{0,3}[$£¥]|[\u20A0-\u20C0฿円元]|kr|zł|kč|ft|fr|rs|r|lei|${CURRENCY_CODES})$`,
     'i',
   ),
   percent: /^%$/,
@@ -28,7 +28,7 @@ export const UNIT_PATTERNS = {
 const MM_PER_UNIT = { mm: 1, cm: 10 };
 // Captures: sign, unit, sign, digits with separators, unit.
 const NUMBER_WITH_UNIT =
-  /^([+-]?) ?((?:[^\d\s.,+-]+(?:\.(?= ))?)?) ?([+-]?)([\d.,](?:[\d.,' /-]*[\d.,])?) ?(.*)$/;
+  /^([+-]?) ?([^\d\s.,+-]*) ?([+-]?)([\d.,](?:[\d.,' /-]*[\d.,])?) ?(.*)$/;
 const FRACTION = /^(?:(\d+)[ -])?(\d+)\/([1-9]\d*)$/;
 
 /** Maps full-width and Arabic digits, fractions, spaces and dashes to ASCII. */
@@ -42,6 +42,7 @@ function normalizeNumberText(text) {
     .replace(/[−–]/g, '-')
     .replace(/⁄/g, '/')
     .replace(/[\u200B-\u200F\u202A-\u202E]/g, '')
+    .replace(/\b(kr|fr|rs)\./i, '$1 ')
     .replace(/\s+/g, ' ')
     .trim();
 }
