@@ -1,0 +1,53 @@
+import { getBleedFinding } from '../preflight/check-fit';
+import { getProofGeometry } from '../preflight/proof-geometry';
+
+const MAX_PIXELS_PER_MM = 5;
+const MIN_PIXELS_PER_MM = 1;
+const MIN_SIDE_PX = 40;
+
+// Whole pixels let a preview that is not reduced be copied without resampling.
+function scaleRect({ x, y, width, height }, scale) {
+  return {
+    x: Math.round(x * scale),
+    y: Math.round(y * scale),
+    width: Math.round(width * scale),
+    height: Math.round(height * scale),
+  };
+}
+
+/**
+ * Plans the raster in which the bleed box of `{ design, trimSize, settings }` is
+ * analysed. A depth is a distance in pixels from the raster's border. Returns only
+ * `{ reason }`, 'wrong-shape' or 'low-resolution', if the design cannot be analysed.
+ */
+export function getRasterLayout(inputs, previewWidthPx) {
+  const bleedFinding = getBleedFinding(inputs);
+  if (bleedFinding === 'wrong-shape') {
+    return { reason: 'wrong-shape' };
+  }
+  const { bleedRect, trimRect, safeRect, imageRect } = getProofGeometry(inputs);
+  const pixelsPerMm = Math.min(
+    MAX_PIXELS_PER_MM,
+    previewWidthPx / imageRect.width,
+  );
+  const { width: widthPx, height: heightPx } = scaleRect(
+    bleedRect,
+    pixelsPerMm,
+  );
+  if (
+    pixelsPerMm < MIN_PIXELS_PER_MM ||
+    Math.min(widthPx, heightPx) < MIN_SIDE_PX
+  ) {
+    return { reason: 'low-resolution' };
+  }
+  return {
+    widthPx,
+    heightPx,
+    pixelsPerMm,
+    trimDepth: trimRect.x * pixelsPerMm,
+    safeDepth: safeRect.x * pixelsPerMm,
+    bleedRect,
+    imagePixelRect: scaleRect(imageRect, pixelsPerMm),
+    mayHaveBleed: bleedFinding !== 'no-bleed',
+  };
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Badge } from '../../../components/Badge';
+import { ListCard } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { edgeHintStrings as strings } from '../../../strings/edge-hints';
+import { colors } from '../../../theme';
+
+const BADGES_BY_STATUS = {
+  clear: { tone: 'info', icon: 'check' },
+  found: { tone: 'warn', icon: 'eye-outline' },
+  'cannot-tell': { tone: 'neutral', icon: 'help-circle-outline' },
+};
+
+function groupHints(hints) {
+  const hintsByKey = {};
+  for (const hint of hints) {
+    const key = `${hint.kind}-${hint.edge}`;
+    hintsByKey[key] = [...(hintsByKey[key] ?? []), hint];
+  }
+  return Object.entries(hintsByKey);
+}
+
+/** The `hints` of one kind on one edge. Each tap selects the next. */
+function HintRow({ hints, onSelect }) {
+  const [pressCount, setPressCount] = useState(0);
+  const { kind, edge } = hints[0];
+
+  function selectNextHint() {
+    onSelect(hints[pressCount % hints.length]);
+    setPressCount(pressCount + 1);
+  }
+
+  return (
+    <ListRow
+      title={strings.hintTitles[kind](edge)}
+      detail={strings.hintDetail(kind, hints.length)}
+      leading={<Icon name={`border-${edge}-variant`} color="warn" />}
+      onPress={selectNextHint}
+    >
+      <Icon name="magnify-plus-outline" color="link" />
+    </ListRow>
+  );
+}
+
+/** Shows the result of useEdgeHints. `onSelect` receives the hint that is tapped. */
+export function EdgeHintsCard({ edgeHints, onSelect }) {
+  const { status, hints, uncertainEdges } = edgeHints;
+  if (status === 'none') {
+    return null;
+  }
+  return (
+    <ListCard testID="edge-hints">
+      <ListRow
+        title={strings.title}
+        isTitleBold
+        detail={strings.summary(edgeHints)}
+        aria-live="polite"
+      >
+        {status === 'checking' ? (
+          <ActivityIndicator aria-hidden color={colors.primary} />
+        ) : (
+          <Badge
+            label={strings.badge(edgeHints)}
+            {...BADGES_BY_STATUS[status]}
+          />
+        )}
+      </ListRow>
+      {groupHints(hints).map(([key, group]) => (
+        <HintRow key={key} hints={group} onSelect={onSelect} />
+      ))}
+      {status === 'found' && uncertainEdges.length > 0 && (
+        <ListRow
+          title={strings.uncertainTitle}
+          detail={strings.uncertainDetail(uncertainEdges)}
+          leading={<Icon name="help-circle-outline" color="textSecondary" />}
+        />
+      )}
+    </ListCard>
+  );
+}

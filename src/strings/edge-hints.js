@@ -1,0 +1,57 @@
+import { formatList } from './common';
+
+const EDGE_COUNT = 4;
+
+const MESSAGES_BY_REASON = {
+  'wrong-shape':
+    'The edges are checked once the design matches the shape of the job.',
+  'low-resolution':
+    'There is too little detail at this size. Check the edges by eye.',
+  unreadable: 'The design could not be read. Choose it again.',
+};
+
+const FIXES_BY_KIND = {
+  'margin-content': 'Move it inside the safe line.',
+  'blank-bleed': 'Extend the artwork to the bleed line.',
+};
+
+function formatEdges(edges) {
+  if (edges.length === EDGE_COUNT) {
+    return 'every edge';
+  }
+  return `the ${formatList(edges)} ${edges.length === 1 ? 'edge' : 'edges'}`;
+}
+
+function describeUncertainEdges(edges) {
+  return `A photo or pattern reaches ${formatEdges(
+    edges,
+  )}. Check there by eye.`;
+}
+
+export const edgeHintStrings = {
+  title: 'Edge hints',
+  badge: ({ status, hints }) =>
+    ({
+      clear: 'None found',
+      found: `${hints.length} to check`,
+      'cannot-tell': 'Cannot tell',
+    }[status]),
+  summary: ({ status, reason, uncertainEdges }) =>
+    ({
+      checking: 'Checking the edges…',
+      clear: 'No text or logos seen outside the safe line.',
+      found: 'Advice only. Tap to zoom in.',
+      'cannot-tell':
+        MESSAGES_BY_REASON[reason] ?? describeUncertainEdges(uncertainEdges),
+    }[status]),
+  hintTitles: {
+    'margin-content': edge => `Text or logo near the ${edge} edge`,
+    'blank-bleed': edge => `Blank bleed on the ${edge} edge`,
+  },
+  hintDetail: (kind, areaCount) =>
+    areaCount === 1
+      ? FIXES_BY_KIND[kind]
+      : `${FIXES_BY_KIND[kind]} ${areaCount} areas: tap for each.`,
+  uncertainTitle: 'Cannot tell everywhere',
+  uncertainDetail: describeUncertainEdges,
+};
