@@ -72,7 +72,10 @@ export function sortTiersBySpeed(turnaroundTiers) {
 
 /** Returns the tier with the lowest surcharge, and the fastest of equals. */
 export function getCheapestTier(turnaroundTiers) {
-  return sortTiersBySpeed(turnaroundTiers).reduce((cheapest, tier) =>
-    tier.surchargePct < cheapest.surchargePct ? tier : cheapest,
-  );
+  return turnaroundTiers.reduce((cheapest, tier) => {
+    const difference =
+      tier.surchargePct - cheapest.surchargePct ||
+      tier.businessDays - cheapest.businessDays;
+    return difference < 0 ? tier : cheapest;
+  });
 }

@@ -6,11 +6,11 @@ import {
 } from '../folding/fold-styles';
 import { getCurrency } from '../format/currencies';
 import { getJobOptions } from '../jobs/job-options';
+import { getFoldCharge } from '../price-list/shop-pricing';
 import { allocateTotal } from './allocate-total';
 
 const ZERO = Big(0);
 const ONE_PERCENT = Big('0.01');
-const NO_FOLD_CHARGE = { perCopy: 0, flatFee: 0 };
 // Lines of shop pricing, which the breakdown lists only when they apply.
 const OPTIONAL_LINE_KEYS = ['discount', 'minimum'];
 
@@ -38,9 +38,7 @@ function calculateAmounts(job, priceList, options) {
   const { size, paper, colorMode, finishes, inkTier, turnaroundTier } = options;
   const { quantity } = job;
   const sheetCount = quantity * getPageFactor(job);
-  const foldCharge =
-    priceList.foldCharges?.find(charge => charge.foldStyle === job.foldStyle) ??
-    NO_FOLD_CHARGE;
+  const foldCharge = getFoldCharge(priceList, job.foldStyle);
 
   const base = Big(size.basePerUnit).times(sheetCount);
   const paperCost = Big(paper.perUnit).times(sheetCount);
