@@ -4,9 +4,10 @@ import { ChipScroller } from '../../components/ChipScroller';
 import { OPTION_GROUPS } from '../../domain/price-list/price-list';
 import { selectWorkingPriceList } from '../../store/price-list-editor-slice';
 import { GROUP_STRINGS } from '../../strings/price-list';
+import { shopPricingStrings } from '../../strings/shop-pricing';
 
-/** Links to each group, with its option count. */
-export function GroupChips({ onSelect }) {
+/** Links to each group, with its option count, and to More pricing. */
+export function GroupChips({ onSelect, onSelectMorePricing }) {
   const priceList = useSelector(selectWorkingPriceList);
   return (
     <ChipScroller>
@@ -18,6 +19,10 @@ export function GroupChips({ onSelect }) {
           onPress={() => onSelect(group)}
         />
       ))}
+      <Chip
+        label={shopPricingStrings.shortTitle}
+        onPress={onSelectMorePricing}
+      />
     </ChipScroller>
   );
 }

@@ -1,14 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
-import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { Fill, Row } from '../../components/Row';
-import { Caption, Heading } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { INK_LEVELS } from '../../domain/ink/ink-tiers';
 import { REQUIRED_GROUPS } from '../../domain/price-list/price-list';
 import { GROUP_STRINGS, priceListStrings } from '../../strings/price-list';
-import { colors, metrics, radii, spacing } from '../../theme';
+import { AddButton, EmptySection, SectionHeader } from './Section';
 import { useOptionGroup } from './use-option-group';
 
 export function GroupHeader({
@@ -24,10 +20,7 @@ export function GroupHeader({
   const canReorder = !isInk && options.length > 1;
   return (
     <View>
-      <Row style={styles.header}>
-        <Fill>
-          <Heading>{title}</Heading>
-        </Fill>
+      <SectionHeader title={title}>
         {canReorder && (
           <IconButton
             icon={isReordering ? 'check' : 'swap-vertical'}
@@ -42,20 +35,14 @@ export function GroupHeader({
           />
         )}
         {canAdd && (
-          <Button
-            variant="link"
-            icon="plus"
-            label={priceListStrings.add}
+          <AddButton
             aria-label={priceListStrings.addOption(group)}
             onPress={() => checkCapacity() && onAdd()}
           />
         )}
-      </Row>
+      </SectionHeader>
       {options.length === 0 && (
-        <Touchable onPress={onAdd} style={styles.emptyGroup}>
-          <Fill>
-            <Caption>{emptyHint}</Caption>
-          </Fill>
+        <EmptySection hint={emptyHint} onPress={onAdd}>
           {REQUIRED_GROUPS.includes(group) && (
             <Badge
               tone="warn"
@@ -63,26 +50,8 @@ export function GroupHeader({
               label={priceListStrings.required}
             />
           )}
-        </Touchable>
+        </EmptySection>
       )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    gap: 0,
-    minHeight: metrics.touchTarget + spacing.xs,
-    paddingLeft: spacing.xs,
-  },
-  emptyGroup: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.border,
-    borderRadius: radii.card,
-  },
-});

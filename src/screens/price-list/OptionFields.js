@@ -9,7 +9,6 @@ import {
   PercentField,
 } from '../../components/fields/NumberField';
 import { ToggleRow } from '../../components/ListRow';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { NUMBER_LIMITS } from '../../domain/format/limits';
 import { UNIT_PATTERNS } from '../../domain/format/parse-number';
@@ -28,19 +27,10 @@ import {
 } from '../../strings/options';
 import { priceListStrings as strings } from '../../strings/price-list';
 import { spacing } from '../../theme';
+import { createFieldBinder } from './field-binder';
+import { SegmentedField } from './SegmentedField';
 import { TintField } from './TintField';
 import { useOptionGroup } from './use-option-group';
-
-// In each group's fields, `bindField(name, label)` returns the props that connect
-// a control to one field of the option.
-
-function SegmentedField(props) {
-  return (
-    <FieldFrame label={props.label}>
-      <SegmentedControl {...props} />
-    </FieldFrame>
-  );
-}
 
 function SizeFields({ bindField, isPriceFocused, currency, units }) {
   return (
@@ -207,11 +197,7 @@ export function OptionFields({ group, values, isPriceFocused, onChange }) {
   const { options, currency, units } = useOptionGroup(group);
   const GroupFields = FIELDS_BY_GROUP[group];
   const otherLabels = removeOption(options, values).map(option => option.label);
-  const bindField = (name, label) => ({
-    label,
-    value: values[name],
-    onChange: value => onChange({ [name]: value }),
-  });
+  const bindField = createFieldBinder(values, onChange);
   return (
     <>
       {group === 'inkTiers' ? (

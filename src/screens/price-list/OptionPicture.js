@@ -46,6 +46,14 @@ function SizeOutline({ size }) {
   );
 }
 
+export function IconPicture({ name }) {
+  return (
+    <View style={[styles.picture, styles.iconCircle]}>
+      <Icon name={name} size={20} />
+    </View>
+  );
+}
+
 export function OptionPicture({ group, option }) {
   if (group === 'papers') {
     return <PaperSwatch paper={option} size={PICTURE_SIZE} />;
@@ -55,9 +63,7 @@ export function OptionPicture({ group, option }) {
       <SizeOutline size={option} />
     </View>
   ) : (
-    <View style={[styles.picture, styles.iconCircle]}>
-      <Icon name={ICON_GETTERS[group](option)} size={20} />
-    </View>
+    <IconPicture name={ICON_GETTERS[group](option)} />
   );
 }
 

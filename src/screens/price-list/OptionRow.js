@@ -8,6 +8,7 @@ import { priceListStrings } from '../../strings/price-list';
 import { spacing } from '../../theme';
 import { describeOption } from './describe-option';
 import { OptionPicture } from './OptionPicture';
+import { OptionSheet } from './OptionSheet';
 import { useOptionGroup } from './use-option-group';
 
 function MoveButtons({ label, index, isLast, onMove }) {
@@ -43,7 +44,7 @@ export const OptionRow = memo(function PriceListRow({
   option,
   index,
   isReordering,
-  onEdit,
+  onOpenSheet,
 }) {
   const { options, currency, units, setOptions } = useOptionGroup(group);
   const isLast = index === options.length - 1;
@@ -66,7 +67,7 @@ export const OptionRow = memo(function PriceListRow({
           isTitleBold
           hasChevron
           leading={<OptionPicture group={group} option={option} />}
-          onPress={() => onEdit({ group, option })}
+          onPress={() => onOpenSheet(OptionSheet, { group, option })}
         />
       )}
     </ListCardSegment>

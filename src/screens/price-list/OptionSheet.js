@@ -4,7 +4,6 @@ import isEqual from 'fast-deep-equal';
 import { Button } from '../../components/Button';
 import { FormContext, useForm } from '../../components/fields/use-form';
 import { BottomSheet, SheetBody } from '../../components/overlays/BottomSheet';
-import { useDialog } from '../../components/overlays/OverlayProvider';
 import { MAX_OPTION_COUNT } from '../../domain/format/limits';
 import { createBlankOption } from '../../domain/price-list/blank-option';
 import {
@@ -19,12 +18,12 @@ import { DeleteOptionButton } from './DeleteOptionButton';
 import { OptionFields } from './OptionFields';
 import { OptionPicture } from './OptionPicture';
 import { PresetChips } from './PresetChips';
+import { useDiscardConfirmation } from './use-discard-confirmation';
 import { useOptionGroup } from './use-option-group';
 
 /** The form that edits `option`, or adds one to `group` when there is none. */
 export function OptionSheet({ group, option, onClose }) {
   const form = useForm();
-  const { confirmAction } = useDialog();
   const { options, checkCapacity, setOptions } = useOptionGroup(group);
   const createBlank = id => createBlankOption({ group, options, id });
   const [values, setValues] = useState(() => option ?? createBlank(createId()));
@@ -59,18 +58,10 @@ export function OptionSheet({ group, option, onClose }) {
     }
   }
 
-  async function confirmClose() {
-    const isClosable =
-      isEqual(values, option ?? createBlank(values.id)) ||
-      (await confirmAction({
-        title: priceListStrings.discardOptionTitle,
-        actionLabel: commonStrings.discard,
-        cancelLabel: commonStrings.keepEditing,
-      }));
-    if (isClosable) {
-      onClose();
-    }
-  }
+  const confirmClose = useDiscardConfirmation({
+    hasChanges: !isEqual(values, option ?? createBlank(values.id)),
+    onClose,
+  });
 
   function applyPreset(key, presetValues) {
     setPresetKey(key);

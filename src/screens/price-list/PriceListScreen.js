@@ -1,5 +1,6 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import { FormContext, useForm } from '../../components/fields/use-form';
 import { useDemotionConfirmation } from '../../components/hooks/use-demotion-confirmation';
 import { useUnsavedChangesPrompt } from '../../components/hooks/use-unsaved-changes-prompt';
@@ -20,10 +21,19 @@ import { FeesCard } from './FeesCard';
 import { GroupChips } from './GroupChips';
 import { GroupHeader } from './GroupHeader';
 import { getListItems } from './list-items';
+import { MorePricingSections } from './more-pricing/MorePricingSections';
+import { MorePricingToggle } from './more-pricing/MorePricingToggle';
 import { OptionRow } from './OptionRow';
 import { OptionSheet } from './OptionSheet';
 import { SampleCard } from './SampleCard';
 import { SaveBar } from './SaveBar';
+import { useSheet } from './use-sheet';
+
+const MORE_PRICING_ITEM = { key: 'morePricing', group: 'morePricing' };
+
+function getItemType(item) {
+  return item.option || item === MORE_PRICING_ITEM ? item.group : 'header';
+}
 
 export function PriceListScreen() {
   const dispatch = useDispatch();
@@ -33,15 +43,33 @@ export function PriceListScreen() {
   const settings = useSelector(selectWorkingSettings);
   const hasUnsavedPriceList = useSelector(selectHasUnsavedPriceList);
   const listRef = useRef(null);
-  // The open form: `{ group }` to add an option, `{ group, option }` to edit one.
-  const [sheetProps, setSheetProps] = useState(null);
+  const { sheet, openSheet } = useSheet();
   const [reorderedGroup, setReorderedGroup] = useState(null);
-  const items = useMemo(() => getListItems(priceList), [priceList]);
+  const [isMorePricingOpen, setMorePricingOpen] = useState(false);
+  const items = useMemo(
+    () => [...getListItems(priceList), MORE_PRICING_ITEM],
+    [priceList],
+  );
   const missingGroups = getMissingGroups(priceList);
 
-  function scrollToGroup(group) {
+  const scrollToGroup = useLatestCallback(group => {
     const index = items.findIndex(item => item.group === group);
     listRef.current.scrollToIndex({ index, animated: true });
+  });
+
+  // More pricing is last in the list, so its sections open below the screen's edge.
+  useEffect(() => {
+    if (isMorePricingOpen) {
+      scrollToGroup(MORE_PRICING_ITEM.group);
+    }
+  }, [isMorePricingOpen, scrollToGroup]);
+
+  function showMorePricing() {
+    if (isMorePricingOpen) {
+      scrollToGroup(MORE_PRICING_ITEM.group);
+    } else {
+      setMorePricingOpen(true);
+    }
   }
 
   async function handleSave() {
@@ -65,7 +93,19 @@ export function PriceListScreen() {
     onLeave: () => dispatch(discardPriceListEdits()),
   });
 
-  function renderItem({ item: { group, option, index } }) {
+  function renderItem({ item }) {
+    if (item === MORE_PRICING_ITEM) {
+      return (
+        <>
+          <MorePricingToggle
+            isExpanded={isMorePricingOpen}
+            onPress={() => setMorePricingOpen(!isMorePricingOpen)}
+          />
+          {isMorePricingOpen && <MorePricingSections onOpenSheet={openSheet} />}
+        </>
+      );
+    }
+    const { group, option, index } = item;
     const isReordering = group === reorderedGroup;
     return option ? (
       <OptionRow
@@ -73,7 +113,7 @@ export function PriceListScreen() {
         option={option}
         index={index}
         isReordering={isReordering}
-        onEdit={setSheetProps}
+        onOpenSheet={openSheet}
       />
     ) : (
       <GroupHeader
@@ -82,7 +122,7 @@ export function PriceListScreen() {
         onToggleReordering={() =>
           setReorderedGroup(isReordering ? null : group)
         }
-        onAdd={() => setSheetProps({ group })}
+        onAdd={() => openSheet(OptionSheet, { group })}
       />
     );
   }
@@ -96,12 +136,15 @@ export function PriceListScreen() {
             <>
               <SampleCard />
               <FeesCard />
-              <GroupChips onSelect={scrollToGroup} />
+              <GroupChips
+                onSelect={scrollToGroup}
+                onSelectMorePricing={showMorePricing}
+              />
             </>
           }
           data={items}
           keyExtractor={item => item.key}
-          getItemType={item => (item.option ? item.group : 'header')}
+          getItemType={getItemType}
           renderItem={renderItem}
           testID="price-list"
         />
@@ -111,9 +154,7 @@ export function PriceListScreen() {
         hasInvalidField={form.hasInvalidField}
         onSave={saveAndLeave}
       />
-      {sheetProps && (
-        <OptionSheet {...sheetProps} onClose={() => setSheetProps(null)} />
-      )}
+      {sheet}
     </Screen>
   );
 }

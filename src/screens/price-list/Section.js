@@ -1,0 +1,60 @@
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Fill, Row } from '../../components/Row';
+import { Caption, Heading } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { priceListStrings } from '../../strings/price-list';
+import { colors, metrics, radii, spacing } from '../../theme';
+
+/** The title above a section's card. `children` are its buttons. */
+export function SectionHeader({ title, children }) {
+  return (
+    <Row style={styles.header}>
+      <Fill>
+        <Heading>{title}</Heading>
+      </Fill>
+      {children}
+    </Row>
+  );
+}
+
+export function AddButton(props) {
+  return (
+    <Button
+      variant="link"
+      icon="plus"
+      label={priceListStrings.add}
+      {...props}
+    />
+  );
+}
+
+/** Stands in for the card of a section that has no rows. */
+export function EmptySection({ hint, onPress, children }) {
+  return (
+    <Touchable onPress={onPress} style={styles.emptySection}>
+      <Fill>
+        <Caption>{hint}</Caption>
+      </Fill>
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: 0,
+    minHeight: metrics.touchTarget + spacing.xs,
+    paddingLeft: spacing.xs,
+  },
+  emptySection: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.border,
+    borderRadius: radii.card,
+  },
+});
