@@ -1,0 +1,111 @@
+import { useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Fill, Row } from '../../components/Row';
+import { Caption, Heading, Text } from '../../components/Text';
+import { formatShortDate } from '../../domain/format/format-date';
+import { formatMoney } from '../../domain/format/format-money';
+import { findBestOffers, isFeasibleOffer } from '../../domain/pricing/offers';
+import { selectCurrency } from '../../store/data-slice';
+import { joinDetails } from '../../strings/common';
+import { compareStrings } from '../../strings/compare';
+import { jobStrings } from '../../strings/job';
+import { colors, spacing } from '../../theme';
+
+const MIN_SUMMARY_WIDTH = 150;
+
+function OfferSummary({ offer, caption, color, captionColor, onApply }) {
+  const { fontScale } = useWindowDimensions();
+  const currency = useSelector(selectCurrency);
+  const { changes, price, tier, readyDate } = offer;
+  const summary = compareStrings.offerSummary(
+    changes.quantity,
+    formatMoney(price.total, currency),
+  );
+  return (
+    <Row style={styles.offer}>
+      <View
+        accessible
+        aria-live="polite"
+        style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
+        testID="best-offer"
+      >
+        <Caption color={captionColor}>{caption}</Caption>
+        <Text variant="title" color={color}>
+          {summary}
+        </Text>
+        <Caption color={captionColor}>
+          {joinDetails(
+            tier.label,
+            jobStrings.readyOn(formatShortDate(readyDate)),
+          )}
+        </Caption>
+      </View>
+      {offer.isApplied ? (
+        <Badge tone="pass" icon="check" label={compareStrings.applied} />
+      ) : (
+        <Button
+          label={compareStrings.apply}
+          aria-label={compareStrings.applyOffer(summary, tier.label)}
+          variant="secondary"
+          onPress={() => onApply(offer)}
+          testID="apply-offer-button"
+        />
+      )}
+    </Row>
+  );
+}
+
+/** The answer to the budget and deadline or, when nothing fits, what would. */
+export function BestOfferCard({ comparison, onApply }) {
+  const offers = useMemo(() => findBestOffers(comparison), [comparison]);
+  if (isFeasibleOffer(offers[0])) {
+    return (
+      <Card style={[styles.card, styles.feasible]}>
+        <OfferSummary
+          offer={offers[0]}
+          caption={compareStrings.bestOffer(comparison)}
+          color="onPrimary"
+          captionColor="onPrimarySecondary"
+          onApply={onApply}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card style={[styles.card, styles.infeasible]}>
+      <Row style={styles.heading}>
+        <Icon name="alert-outline" size={20} color="warn" />
+        <Fill>
+          <Heading color="warn">
+            {compareStrings.noFeasibleOffer(offers)}
+          </Heading>
+        </Fill>
+      </Row>
+      {offers.map(offer => (
+        <OfferSummary
+          key={offer.tier.id}
+          offer={offer}
+          caption={compareStrings.offerCondition(offer)}
+          color="text"
+          captionColor="warn"
+          onApply={onApply}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+  feasible: { backgroundColor: colors.primary },
+  infeasible: { backgroundColor: colors.warnFill },
+  heading: { gap: spacing.sm },
+  // The button wraps below the summary at large text sizes.
+  offer: { flexWrap: 'wrap', gap: spacing.sm },
+  summary: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Card } from '../../components/Card';
+import { FieldRow } from '../../components/fields/FieldFrame';
+import { MoneyField } from '../../components/fields/NumberField';
+import { SelectField } from '../../components/fields/SelectField';
+import { Caption } from '../../components/Text';
+import { formatShortDate } from '../../domain/format/format-date';
+import { parseBudget } from '../../domain/pricing/parse-budget';
+import { editConstraints, selectConstraints } from '../../store/compare-slice';
+import { selectCurrency } from '../../store/data-slice';
+import { compareStrings } from '../../strings/compare';
+import { spacing } from '../../theme';
+import { DeadlineSheet } from './DeadlineSheet';
+
+export function ConstraintsCard() {
+  const dispatch = useDispatch();
+  const currency = useSelector(selectCurrency);
+  const { budget, deadline } = useSelector(selectConstraints);
+  const [isSheetOpen, setSheetOpen] = useState(false);
+
+  function openSheet() {
+    Keyboard.dismiss();
+    setSheetOpen(true);
+  }
+
+  function selectDeadline(date) {
+    dispatch(editConstraints({ deadline: date }));
+    setSheetOpen(false);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <FieldRow>
+        <MoneyField
+          label={compareStrings.budget}
+          placeholder={compareStrings.noBudget}
+          currency={currency}
+          parse={text => parseBudget(text, currency)}
+          value={budget}
+          onChange={value => dispatch(editConstraints({ budget: value }))}
+          testID="budget-field"
+        />
+        <SelectField
+          label={compareStrings.deadline}
+          value={
+            deadline ? formatShortDate(deadline) : compareStrings.noDeadline
+          }
+          onPress={openSheet}
+          testID="deadline-field"
+        />
+      </FieldRow>
+      {budget === null && deadline === null && (
+        <Caption>{compareStrings.constraintsHint}</Caption>
+      )}
+      {isSheetOpen && (
+        <DeadlineSheet
+          selectedDeadline={deadline}
+          onSelect={selectDeadline}
+          onClose={() => setSheetOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingVertical: spacing.md },
+});

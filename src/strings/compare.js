@@ -1,0 +1,63 @@
+import { formatNumber, formatPercent } from '../domain/format/format-number';
+import { jobStrings } from './job';
+
+export const compareStrings = {
+  title: 'Compare',
+  cardTitle: 'Compare options',
+  cardDetail: 'Find what fits your budget and deadline',
+  budget: 'Budget',
+  noBudget: 'Any amount',
+  deadline: 'Needed by',
+  noDeadline: 'Any day',
+  deadlineNote: 'Each day shows the cheapest speed that is on time.',
+  relativeDays: ['Today', 'Tomorrow'],
+  tooSoon: 'Too soon for any speed',
+  constraintsHint: 'Set either one to find your best option.',
+
+  bestOffer({ budget, deadline }) {
+    if (budget === null) {
+      return 'Cheapest way to be on time';
+    }
+    return deadline === null
+      ? 'Most copies within budget'
+      : 'Most copies within budget and on time';
+  },
+  noFeasibleOffer(offers) {
+    if (!offers.some(offer => offer.isLate)) {
+      return 'Nothing fits this budget';
+    }
+    return offers.some(offer => offer.isOverBudget)
+      ? 'Nothing fits this budget and day'
+      : 'Nothing is ready by that day';
+  },
+  offerCondition({ isOverBudget, isLate }) {
+    if (!isLate) {
+      return 'With a larger budget';
+    }
+    return isOverBudget
+      ? 'With a larger budget and a later day'
+      : 'With a later day';
+  },
+  offerSummary: (quantity, total) => `${formatNumber(quantity)} for ${total}`,
+  apply: 'Use',
+  applyOffer: (summary, tierLabel) => `Use ${summary}, ${tierLabel}`,
+  applied: 'In use',
+
+  dimension: 'Compare by',
+  dimensionLabels: { quantity: 'Quantity', paper: 'Paper', speed: 'Speed' },
+  discount: discountPct => `${formatPercent(discountPct)} off`,
+  currentChoice: 'Your choice',
+  samePrice: 'Same price',
+  overBudget: 'Over budget',
+  late: 'Late',
+  fewerCopies: 'Fewer copies',
+  moreCopies: 'More copies',
+  noPriceTitle: 'Nothing to compare yet',
+  noPriceMessage:
+    'This job has no price until its page count is corrected in Fold & binding.',
+
+  savingTitle: quantity => `${jobStrings.copyCount(quantity)} cost less`,
+  savingMessage: (total, saving) =>
+    `With the quantity discount they come to ${total}, which saves ${saving}.`,
+  applyQuantity: quantity => `Use ${jobStrings.copyCount(quantity)}`,
+};
