@@ -1,0 +1,129 @@
+import { BlendMode, Skia } from '@shopify/react-native-skia';
+import { foldStrings, PANEL_LABELS } from '../../strings/fold';
+import { fillRect } from '../document/blocks';
+import { createTexture, renderArtwork } from './paper-texture';
+import { drawBlankPage, drawLayoutPage } from './placeholder-pages';
+
+const LONG_SIDE_PX = 1024;
+const PAGE_INDICES = [0, 1, 2, 3, 4, 5];
+const CENTER_PAGE_INDICES = [2, 3];
+const SPINE_CROP_FRACTION = 0.004;
+const MIRRORED_CROP = { x: 1, y: 0, width: -1, height: 1 };
+const FORE_EDGE_LINE_COUNT = 6;
+const SHADE_COLOR = 'rgba(0, 0, 0, 0.16)';
+const HIGHLIGHT_COLOR = 'rgba(255, 255, 255, 0.22)';
+// The score on which a glued cover hinges, as fractions of the page width.
+const SCORE = { inset: 0.04, width: 0.005 };
+// Fractions of the page height. The wire is enlarged, to show on a phone.
+const STAPLE = { centers: [0.25, 0.75], length: 0.075, width: 0.016 };
+// Each layer is [colour, share of the wire's width].
+const STAPLE_LAYERS = [
+  ['#30353C', 1],
+  ['#8D949E', 0.7],
+  ['#F4F6F8', 0.34],
+];
+
+function drawStaples(canvas, { height }, spineX) {
+  const paint = Skia.Paint();
+  for (const [color, share] of STAPLE_LAYERS) {
+    paint.setColor(Skia.Color(color));
+    const width = share * STAPLE.width * height;
+    const length = STAPLE.length * height + width;
+    for (const center of STAPLE.centers) {
+      const wire = Skia.XYWHRect(
+        spineX - width / 2,
+        center * height - length / 2,
+        width,
+        length,
+      );
+      canvas.drawRRect(Skia.RRectXY(wire, width / 2, width / 2), paint);
+    }
+  }
+}
+
+function drawScore(canvas, rect) {
+  const width = SCORE.width * rect.width;
+  const x = SCORE.inset * rect.width;
+  fillRect(canvas, { ...rect, x: x - width, width }, SHADE_COLOR);
+  fillRect(canvas, { ...rect, x, width }, HIGHLIGHT_COLOR);
+}
+
+function drawForeEdge({ canvas, rect }) {
+  const pitch = rect.width / FORE_EDGE_LINE_COUNT;
+  for (let index = 0; index < FORE_EDGE_LINE_COUNT; index++) {
+    fillRect(
+      canvas,
+      { ...rect, x: index * pitch, width: pitch / 3 },
+      SHADE_COLOR,
+    );
+  }
+}
+
+/** A design has no spine, so the left edge of the front cover continues across it. */
+function createSpineTexture({ image, crop }) {
+  const width = SPINE_CROP_FRACTION * crop.width;
+  return createTexture({ image, crop: { ...crop, width } });
+}
+
+function drawBackCover(context, { isSample, isTwoSided }) {
+  const page = { rect: context.rect, title: PANEL_LABELS.back };
+  if (isSample) {
+    drawLayoutPage(context, { ...page, pageNumber: 0, isSample });
+  } else {
+    drawBlankPage(context, {
+      ...page,
+      details: [foldStrings.blankNote(isTwoSided)],
+    });
+  }
+}
+
+function drawPage(context, { piece, print }, pageIndex) {
+  const { canvas, rect } = context;
+  const isRecto = pageIndex % 2 === 1;
+  drawLayoutPage(context, {
+    rect,
+    title: isRecto ? foldStrings.rightPage : foldStrings.leftPage,
+    pageNumber: pageIndex,
+    isSample: print.isSample,
+  });
+  if (
+    piece.foldStyle === 'saddle-stitch' &&
+    CENTER_PAGE_INDICES.includes(pageIndex)
+  ) {
+    drawStaples(canvas, rect, isRecto ? 0 : rect.width);
+  }
+}
+
+/** Returns the textures of getBookSection. `options` are createMaterial's. */
+export function createBookTextures(options) {
+  const { piece, print, fontSet } = options;
+  const renderPage = draw =>
+    renderArtwork(
+      { size: piece.trimSize, longSidePx: LONG_SIDE_PX, fontSet },
+      draw,
+    );
+  const binding = renderPage(({ canvas, rect }) =>
+    piece.foldStyle === 'saddle-stitch'
+      ? drawStaples(canvas, rect, 0)
+      : drawScore(canvas, rect),
+  );
+  const createCover = (artwork, bindingCrop) =>
+    Skia.Shader.MakeBlend(
+      BlendMode.SrcOver,
+      createTexture(artwork),
+      createTexture({ ...binding, crop: bindingCrop }),
+    );
+  const back =
+    print.back ?? renderPage(context => drawBackCover(context, print));
+  const pages = PAGE_INDICES.map(index => [
+    `page${index}`,
+    createTexture(renderPage(context => drawPage(context, options, index))),
+  ]);
+  return {
+    ...Object.fromEntries(pages),
+    frontCover: createCover(print.front, binding.crop),
+    backCover: createCover(back, MIRRORED_CROP),
+    spine: createSpineTexture(print.front),
+    foreEdge: createTexture(renderPage(drawForeEdge)),
+  };
+}

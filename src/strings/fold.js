@@ -1,0 +1,132 @@
+import {
+  GATE_FOLD_ALLOWANCE_MM,
+  TRI_FOLD_ALLOWANCE_MM,
+} from '../domain/folding/fold-panels';
+import {
+  convertLength,
+  formatDimensions,
+  formatLength,
+} from '../domain/format/format-length';
+import { formatNumber } from '../domain/format/format-number';
+import { describeFieldProblem } from './fields';
+import { FOLD_STYLE_LABELS, jobStrings } from './job';
+
+const MIN_TRI_FOLD_ALLOWANCE_MM = 1.5;
+
+export const PANEL_LABELS = {
+  front: 'Front cover',
+  frontLeft: 'Front, left',
+  frontRight: 'Front, right',
+  back: 'Back cover',
+  flap: 'Flap',
+  inside: 'Inner panel',
+};
+
+/** Rounds a computed length to what is worth showing. Inches round when formatted. */
+function roundLength(lengthMm, units, decimalCount = 2) {
+  return units === 'mm' ? Number(lengthMm.toFixed(decimalCount)) : lengthMm;
+}
+
+function formatSize({ widthMm, heightMm }, units, decimalCount) {
+  return formatDimensions(
+    {
+      widthMm: roundLength(widthMm, units, decimalCount),
+      heightMm: roundLength(heightMm, units, decimalCount),
+    },
+    units,
+  );
+}
+
+const formatEstimate = (lengthMm, units) =>
+  `about ${formatLength(roundLength(lengthMm, units, 1), units)}`;
+
+const ADVICE_BY_CODE = {
+  'needs-creasing': limit =>
+    `Paper above ${limit} gsm cracks on the fold unless it is creased first. Ask your printer to crease it.`,
+  'too-many-pages': limit =>
+    `Above ${limit} pages a stapled booklet springs open. Perfect binding suits this many.`,
+  'too-few-pages': limit =>
+    `Below ${limit} pages the spine is too thin to glue well. Saddle stitch suits this few.`,
+};
+
+export const foldStrings = {
+  title: 'Fold & binding',
+  toolLabel: 'Fold',
+  open: 'Open',
+  closed: 'Closed',
+  playClosing: 'Play closing',
+  playOpening: 'Play opening',
+  pause: 'Pause',
+  scrubber: 'Open to closed',
+  closedPct: valuePct => `${valuePct}% closed`,
+  flatHint: 'Choose a fold or a binding below to see it open and close.',
+  dragHint: 'Drag to turn',
+  side: 'Side shown',
+  getSideLabels: foldStyle =>
+    foldStyle === 'flat'
+      ? { front: 'Front', back: 'Back' }
+      : { front: 'Outside', back: 'Inside' },
+  style: 'Fold or binding',
+  pages: 'Pages',
+  pageCount: 'Page count',
+  pageCountHint: 'Count every page, the four of the cover included.',
+  fewerPages: 'Fewer pages',
+  morePages: 'More pages',
+  describePageCountProblem: problem =>
+    ['invalid-page-count', 'below-minimum'].includes(problem.code)
+      ? jobStrings.invalidPageCount
+      : describeFieldProblem(problem),
+  describeAdvice: ({ code, limit }) => ADVICE_BY_CODE[code](limit),
+  switchTo: foldStyle =>
+    `Switch to ${FOLD_STYLE_LABELS[foldStyle].toLowerCase()}`,
+  orientation: 'Orientation',
+  orientationLabels: { portrait: 'Portrait', landscape: 'Landscape' },
+  flatSize: 'Flat size',
+  flatCoverDetail: 'The cover, opened out',
+  finishedSize: 'Finished size',
+  spine: 'Spine',
+  thickness: 'Thickness',
+  thicknessDetail: paper => `Estimate for ${paper.label}`,
+  size: formatSize,
+  estimatedSize: (size, units) => `about ${formatSize(size, units, 1)}`,
+  estimate: formatEstimate,
+  panelsHeading: { front: 'Outside panels', back: 'Inside panels' },
+  panelLength: (lengthMm, units) =>
+    formatLength(roundLength(lengthMm, units), units),
+  pageNumber: pageNumber => `Page ${pageNumber}`,
+  leftPage: 'Left page',
+  rightPage: 'Right page',
+  flatBack: 'Back',
+  blankNote: isTwoSided => (isTwoSided ? 'No back design' : 'Not printed'),
+  panelLengths: (panels, units) =>
+    `${panels
+      .map(({ lengthMm }) =>
+        formatNumber(convertLength(roundLength(lengthMm, units), units)),
+      )
+      .join(' + ')} ${units}`,
+  foldsTo: sizeText => `folds to ${sizeText}`,
+  spineEstimate: (spineMm, units) => `spine ${formatEstimate(spineMm, units)}`,
+  describePreview: (foldStyle, sideLabel, summary) =>
+    `${
+      FOLD_STYLE_LABELS[foldStyle]
+    } preview, ${sideLabel.toLowerCase()}: ${summary}`,
+  panelNotes: {
+    'half-fold': () => 'One crease down the middle makes four pages.',
+    'tri-fold': units =>
+      `The flap is ${formatLength(
+        TRI_FOLD_ALLOWANCE_MM,
+        units,
+      )} shorter so that it tucks in. ` +
+      `Some printers take off as little as ${formatLength(
+        MIN_TRI_FOLD_ALLOWANCE_MM,
+        units,
+      )}, so confirm it with yours.`,
+    'z-fold': () =>
+      'The panels zigzag, so the back cover is on the other side of the sheet from the front.',
+    'gate-fold': units =>
+      `Each flap is ${formatLength(
+        GATE_FOLD_ALLOWANCE_MM,
+        units,
+      )} short of a quarter, so the two meet without catching.`,
+  },
+};
