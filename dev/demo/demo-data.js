@@ -1,15 +1,15 @@
 import { createJob } from '../../src/domain/jobs/job';
 import { getJobOptions, getTrimSize } from '../../src/domain/jobs/job-options';
 import { checkFit } from '../../src/domain/preflight/check-fit';
-import { getReportInputs } from '../../src/domain/preflight/fit-report';
+import {
+  createFitReport,
+  getReportInputs,
+} from '../../src/domain/preflight/fit-report';
 import { EMPTY_PRICE_LIST } from '../../src/domain/price-list/price-list';
 import { createSamplePriceList } from '../../src/domain/price-list/sample-price-list';
 import { refreshCachedTotal } from '../../src/domain/pricing/cached-total';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
-import {
-  inspectImageFile,
-  storeDesignFiles,
-} from '../../src/storage/design-files';
+import { importDesignFile } from '../../src/storage/design-files';
 import { writeData } from '../../src/storage/write-data';
 import { createId, createTimestamp } from '../../src/store/identifiers';
 import { PRESET_LABELS } from '../../src/strings/presets';
@@ -32,15 +32,12 @@ async function storeDesign(services, artworkName) {
     sourcePath,
     renderArtwork(DEMO_ARTWORK[artworkName]),
   );
-  const { format, size } = await inspectImageFile(services, sourcePath);
-  const uris = await storeDesignFiles(services, {
+  const { fields } = await importDesignFile(services, {
     designId: id,
     sourcePath,
-    format,
-    size,
   });
   await services.files.removePath(sourcePath);
-  return { id, fileName, addedAt: createTimestamp(), ...size, ...uris };
+  return { id, fileName, addedAt: createTimestamp(), ...fields };
 }
 
 function createDemoJob({ options, ...fields }, designs, priceList) {
@@ -66,8 +63,8 @@ function createDemoReport(job, design, { priceList, settings }) {
     getJobOptions(job, priceList).size,
     job.orientation,
   );
-  return {
-    ...checkFit({
+  return createFitReport({
+    result: checkFit({
       design,
       trimSize,
       settings,
@@ -77,8 +74,8 @@ function createDemoReport(job, design, { priceList, settings }) {
     jobId: job.id,
     designId: design.id,
     inputs: getReportInputs(trimSize, settings),
-    createdAt: createTimestamp(),
-  };
+    now: createTimestamp(),
+  });
 }
 
 /** Replaces the stored data with a price list and five jobs. */

@@ -1,4 +1,10 @@
 const JPEG_QUALITY = 92;
+const ROTATION_DEGREES = 0;
+const DEFAULT_OUTPUT_PATH = null;
+const KEEPS_METADATA = false;
+// The default mode, 'contain', rounds the short side of a 20,000 x 4 px image to
+// 0 px, and Android's resizer does not catch the exception that follows.
+const RESIZE_OPTIONS = { mode: 'stretch' };
 
 /** Adapter over Image.getSize, the image resizer and Skia's file loader. */
 export function createImageService(
@@ -12,7 +18,7 @@ export function createImageService(
       return { widthPx: width, heightPx: height };
     },
 
-    /** Writes an upright copy of `size` in `format`, 'png' or 'jpeg'. */
+    /** Writes an upright copy of exactly `size` in `format`, 'png' or 'jpeg'. */
     async writeResizedCopy({ sourcePath, targetPath, size, format }) {
       const { path } = await imageResizer.createResizedImage(
         files.getUrl(sourcePath),
@@ -20,6 +26,10 @@ export function createImageService(
         size.heightPx,
         format.toUpperCase(),
         JPEG_QUALITY,
+        ROTATION_DEGREES,
+        DEFAULT_OUTPUT_PATH,
+        KEEPS_METADATA,
+        RESIZE_OPTIONS,
       );
       try {
         await files.moveFile(path, targetPath);

@@ -22,7 +22,7 @@ export function createPickerService({ launchImageLibrary, linking }, files) {
     async pickImage() {
       const { didCancel, errorCode, assets } = await launchImageLibrary(
         PICKER_OPTIONS,
-      );
+      ).catch(() => ({ errorCode: 'others' }));
       if (didCancel) {
         return { status: 'cancelled' };
       }

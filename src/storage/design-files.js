@@ -1,8 +1,8 @@
 import {
   detectImageFormat,
   fitPixelSize,
+  hasTooManyPixels,
   MAX_FILE_BYTES,
-  MAX_PIXEL_COUNT,
   SIGNATURE_BYTE_COUNT,
 } from '../domain/preflight/image-file';
 
@@ -12,12 +12,8 @@ const PREVIEW_SIDE_PX = 2048;
 const THUMBNAIL_SIDE_PX = 320;
 const EXTENSIONS_BY_FORMAT = { png: 'png', jpeg: 'jpg' };
 
-/**
- * Checks a file's signature and size without decoding it. Resolves to
- * `{ format, size }`, or to `{ error }` with a `code` of 'unsupported-format',
- * 'too-many-bytes', 'too-many-pixels' or 'unreadable'.
- */
-export async function inspectImageFile({ files, images }, path) {
+/** Resolves to `{ format, size }` or `{ error }`, without decoding the file. */
+async function inspectImageFile({ files, images }, path) {
   try {
     const format = detectImageFormat(
       await files.readLeadingBytes(path, SIGNATURE_BYTE_COUNT),
@@ -32,7 +28,7 @@ export async function inspectImageFile({ files, images }, path) {
       return { error: { code: 'too-many-bytes', byteCount } };
     }
     const size = await images.getPixelSize(path);
-    if (size.widthPx * size.heightPx > MAX_PIXEL_COUNT) {
+    if (hasTooManyPixels(size)) {
       return { error: { code: 'too-many-pixels', size } };
     }
     return size.widthPx > 0 && size.heightPx > 0
@@ -43,33 +39,68 @@ export async function inspectImageFile({ files, images }, path) {
   }
 }
 
-/**
- * Copies an inspected image into app storage and makes its preview and thumbnail.
- * Resolves to the design's `{ uri, previewUri, thumbnailUri }`.
- */
-export async function storeDesignFiles(
-  { files, images },
-  { designId, sourcePath, format, size },
-) {
-  const directory = `${DESIGNS_DIRECTORY}/${designId}`;
-  const getUri = name => `${directory}/${name}.${EXTENSIONS_BY_FORMAT[format]}`;
-  const writeCopy = (sourceName, targetName, maxSidePx) =>
-    images.writeResizedCopy({
-      sourcePath: files.getDocumentPath(getUri(sourceName)),
-      targetPath: files.getDocumentPath(getUri(targetName)),
-      size: fitPixelSize(size, maxSidePx),
-      format,
-    });
-
-  await files.createDirectory(files.getDocumentPath(directory));
-  await files.copyFile(sourcePath, files.getDocumentPath(getUri('original')));
-  await writeCopy('original', 'preview', PREVIEW_SIDE_PX);
-  await writeCopy('preview', 'thumbnail', THUMBNAIL_SIDE_PX);
+function getDesignUris(designId, format) {
+  const getUri = name =>
+    `${DESIGNS_DIRECTORY}/${designId}/${name}.${EXTENSIONS_BY_FORMAT[format]}`;
   return {
     uri: getUri('original'),
     previewUri: getUri('preview'),
     thumbnailUri: getUri('thumbnail'),
   };
+}
+
+function getDesignDirectory(files, designId) {
+  return files.getDocumentPath(`${DESIGNS_DIRECTORY}/${designId}`);
+}
+
+/**
+ * Checks the image at `sourcePath`, copies it into app storage and makes its
+ * preview and thumbnail. Files that a failure leaves are left to clean-up.
+ *
+ * @returns `{ fields }`, the design's pixel size and three URIs, or `{ error }`
+ *   with a `code` of 'unsupported-format', 'too-many-bytes', 'too-many-pixels',
+ *   'unreadable' or 'write-failed'
+ */
+export async function importDesignFile(services, { designId, sourcePath }) {
+  const { files, images } = services;
+  const { error, format, size } = await inspectImageFile(services, sourcePath);
+  if (error) {
+    return { error };
+  }
+  const uris = getDesignUris(designId, format);
+  const writeResizedCopy = (sourceUri, targetUri, maxSidePx) =>
+    images.writeResizedCopy({
+      sourcePath: files.getDocumentPath(sourceUri),
+      targetPath: files.getDocumentPath(targetUri),
+      size: fitPixelSize(size, maxSidePx),
+      format,
+    });
+
+  try {
+    await files.createDirectory(getDesignDirectory(files, designId));
+    await files.copyFile(sourcePath, files.getDocumentPath(uris.uri));
+  } catch {
+    return { error: { code: 'write-failed' } };
+  }
+  try {
+    await writeResizedCopy(uris.uri, uris.previewUri, PREVIEW_SIDE_PX);
+    await writeResizedCopy(
+      uris.previewUri,
+      uris.thumbnailUri,
+      THUMBNAIL_SIDE_PX,
+    );
+  } catch {
+    return { error: { code: 'unreadable' } };
+  }
+  return { fields: { ...size, ...uris } };
+}
+
+/** Resolves to whether the design's original and preview both exist. */
+export async function hasDesignFiles(files, { uri, previewUri }) {
+  return (
+    (await files.hasPath(files.getDocumentPath(uri))) &&
+    files.hasPath(files.getDocumentPath(previewUri))
+  );
 }
 
 /** Lists the id of every design that has a directory, with or without a record. */
@@ -78,9 +109,7 @@ export function listStoredDesignIds(files) {
 }
 
 export function removeDesignFiles(files, designId) {
-  return files.removePath(
-    files.getDocumentPath(`${DESIGNS_DIRECTORY}/${designId}`),
-  );
+  return files.removePath(getDesignDirectory(files, designId));
 }
 
 export function removeAllDesignFiles(files) {

@@ -12,6 +12,11 @@ export function getReportInputs(trimSize, settings) {
   };
 }
 
+/** Creates the report of a checkFit `result`. `now` is an ISO timestamp. */
+export function createFitReport({ id, now, jobId, designId, result, inputs }) {
+  return { id, jobId, designId, ...result, inputs, createdAt: now };
+}
+
 /** Tests whether two report inputs put the guides in the same positions. */
 export function hasSameGeometry(first, second) {
   return (
@@ -24,6 +29,10 @@ export function hasSameGeometry(first, second) {
 
 export function hasFailure(report) {
   return FIT_CHECKS.some(check => report[check] === 'fail');
+}
+
+export function countWarnings(report) {
+  return FIT_CHECKS.filter(check => report[check] === 'warn').length;
 }
 
 export function groupReportsByJobId(reports) {
@@ -47,6 +56,18 @@ export function findCurrentReport(jobReports, designId, inputs) {
       report.inputs.minDpi === inputs.minDpi &&
       hasSameGeometry(report.inputs, inputs),
   );
+}
+
+/**
+ * Tests whether one job's reports confirm the safe margin of `designId` for the
+ * geometry of `inputs`. `minDpi` moves no guide, so it is not compared.
+ */
+export function hasConfirmedSafeMargin(jobReports, designId, inputs) {
+  const newestReport = jobReports.findLast(
+    report =>
+      report.designId === designId && hasSameGeometry(report.inputs, inputs),
+  );
+  return newestReport?.safe === 'pass';
 }
 
 /** Tests the condition for "checked": a design is attached and no side fails. */

@@ -22,6 +22,10 @@ export function detectImageFormat(signature) {
   );
 }
 
+export function hasTooManyPixels({ widthPx, heightPx }) {
+  return widthPx * heightPx > MAX_PIXEL_COUNT;
+}
+
 /** Scales a pixel size down to `maxSidePx` on its long side, to at least 1 px. */
 export function fitPixelSize({ widthPx, heightPx }, maxSidePx) {
   const scale = Math.min(1, maxSidePx / Math.max(widthPx, heightPx));
