@@ -1,6 +1,8 @@
 import { StyleSheet, TextInput } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { StatusBadge } from '../../components/Badge';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FieldFrame, fieldStyles } from '../../components/fields/FieldFrame';
 import { useParsedInput } from '../../components/fields/use-parsed-input';
@@ -19,7 +21,9 @@ import {
 import { calculatorStrings } from '../../strings/calculator';
 import { describeFieldProblem } from '../../strings/fields';
 import { jobStrings, PRODUCT_TYPE_LABELS } from '../../strings/job';
-import { colors, fonts, spacing, typography } from '../../theme';
+import { colors, fonts, metrics, spacing, typography } from '../../theme';
+import { fitCheckerTool } from '../fit-checker/fit-checker-tool';
+import { useStatusAction } from '../fit-checker/use-status-action';
 
 function NameField({ job }) {
   const dispatch = useDispatch();
@@ -48,7 +52,27 @@ function NameField({ job }) {
   );
 }
 
-export function JobCard() {
+function StatusButton({ validateFields }) {
+  const navigation = useNavigation();
+  const action = useStatusAction({
+    onShowProblems: side =>
+      navigation.navigate(fitCheckerTool.screenName, { side }),
+  });
+  return (
+    action && (
+      <Button
+        variant="link"
+        label={action.label}
+        onPress={() => validateFields() && action.onPress()}
+        style={styles.statusButton}
+        testID="job-status-button"
+      />
+    )
+  );
+}
+
+/** "Re-check" and "Mark ready" store the job, so they wait for `validateFields()`. */
+export function JobCard({ validateFields }) {
   const dispatch = useDispatch();
   const job = useSelector(selectWorkingJob);
   return (
@@ -57,8 +81,9 @@ export function JobCard() {
         <JobThumbnail job={job} />
         <Fill>
           <NameField job={job} />
-          <Row>
+          <Row style={styles.statusRow}>
             <StatusBadge status={job.status} testID="job-status" />
+            <StatusButton validateFields={validateFields} />
           </Row>
         </Fill>
       </Row>
@@ -76,6 +101,15 @@ export function JobCard() {
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
   nameRow: { gap: spacing.xs, marginTop: -spacing.sm },
+  // The row is as tall as its button, so the sliders stay put when that appears.
+  statusRow: {
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: 0,
+    minHeight: metrics.touchTarget,
+    marginVertical: -spacing.sm,
+  },
+  statusButton: { paddingHorizontal: spacing.xs },
   name: {
     fontFamily: fonts.bold,
     fontSize: typography.title.fontSize,

@@ -1,0 +1,26 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { fitCheckerStrings } from '../../strings/fit-checker';
+import { colors, radii, shadows, spacing } from '../../theme';
+
+export function ImportProgress() {
+  return (
+    <Row style={styles.pill}>
+      <ActivityIndicator aria-hidden color={colors.onPrimary} />
+      <Text color="onPrimary" aria-live="polite">
+        {fitCheckerStrings.readingDesign}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.text,
+    boxShadow: shadows.floating,
+  },
+});

@@ -1,0 +1,59 @@
+import { Image, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { colors } from '../../../theme';
+
+// Both platforms decode an image at its layout size. The sheet is laid out this
+// large and scaled down, so that zooming in shows all of the preview's pixels.
+const LAYOUT_LONG_SIDE = 1024;
+
+/**
+ * The paper inside `visibleRect`, with the image at `imageUrl` (if any) centred
+ * to cover `bleedRect`, which is getProofGeometry's placement.
+ */
+export function ProofSheet({ imageUrl, bleedRect, visibleRect, transform }) {
+  const pointsPerMm =
+    LAYOUT_LONG_SIDE / Math.max(bleedRect.width, bleedRect.height);
+  const getLayoutSize = rect => ({
+    width: rect.width * pointsPerMm,
+    height: rect.height * pointsPerMm,
+  });
+  const cameraStyle = useAnimatedStyle(() => {
+    const { scale, x, y } = transform.get();
+    return {
+      transform: [
+        { translateX: x + visibleRect.x * scale },
+        { translateY: y + visibleRect.y * scale },
+        { scale: scale / pointsPerMm },
+      ],
+    };
+  });
+  return (
+    <Animated.View
+      style={[styles.sheet, getLayoutSize(visibleRect), cameraStyle]}
+      testID="proof-sheet"
+    >
+      {imageUrl && (
+        <Image
+          source={{ uri: imageUrl }}
+          resizeMode="cover"
+          style={{
+            ...getLayoutSize(bleedRect),
+            left: -visibleRect.x * pointsPerMm,
+            top: -visibleRect.y * pointsPerMm,
+          }}
+          testID="proof-image"
+        />
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    position: 'absolute',
+    overflow: 'hidden',
+    pointerEvents: 'none',
+    transformOrigin: 'left top',
+    backgroundColor: colors.surface,
+  },
+});

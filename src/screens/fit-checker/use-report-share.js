@@ -1,0 +1,48 @@
+import { useSelector } from 'react-redux';
+import { useDocumentShare } from '../../components/hooks/use-document-share';
+import { useServices } from '../../components/hooks/use-services';
+import { decodeStoredImage } from '../../drawing/decode-stored-image';
+import { createReportBlocks } from '../../drawing/report/report-blocks';
+import { selectToday } from '../../store/session-slice';
+import {
+  selectJobOptions,
+  selectWorkingJob,
+} from '../../store/working-job-selectors';
+import { fitCheckerStrings, SIDE_LABELS } from '../../strings/fit-checker';
+import { jobStrings } from '../../strings/job';
+
+/** Returns `{ isSharing, shareReport }` for the report image of `fit`. */
+export function useReportShare(fit) {
+  const { images } = useServices();
+  const { isSharing, shareDocument } = useDocumentShare();
+  const { name, productType, foldStyle } = useSelector(selectWorkingJob);
+  const { size, colorMode } = useSelector(selectJobOptions);
+  const date = useSelector(selectToday);
+
+  async function shareReport() {
+    const jobName = name || jobStrings.getDefaultName(size, productType);
+    const sideLabel = colorMode.sides === 2 ? SIDE_LABELS[fit.side] : null;
+    const { previewUri } = fit.design;
+    let image;
+    await shareDocument({
+      title: fitCheckerStrings.reportTitle(jobName, sideLabel),
+      async createBlocks() {
+        image = await decodeStoredImage(images, previewUri);
+        if (!image) {
+          throw new Error(`Cannot decode previewUri "${previewUri}"`);
+        }
+        return createReportBlocks({
+          fit,
+          image,
+          jobName,
+          foldStyle,
+          sideLabel,
+          date,
+        });
+      },
+    });
+    image?.dispose();
+  }
+
+  return { isSharing, shareReport };
+}

@@ -1,0 +1,57 @@
+import { importDesignFile } from '../storage/design-files';
+import {
+  finishImport,
+  resetCandidates,
+  selectIsImporting,
+  startImport,
+} from './candidates-slice';
+import { cleanUpDesigns } from './clean-up-designs';
+import { createId, createTimestamp } from './identifiers';
+
+const OUTCOMES_BY_PICKER_STATUS = {
+  cancelled: {},
+  denied: { error: { code: 'permission-denied' } },
+  failed: { error: { code: 'unreadable' } },
+};
+
+/** Resolves to `{ design }`, to `{ error }`, or to neither after a cancel. */
+async function pickDesign(services, designId) {
+  const { status, path, fileName } = await services.picker.pickImage();
+  if (status !== 'picked') {
+    return OUTCOMES_BY_PICKER_STATUS[status];
+  }
+  const { error, fields } = await importDesignFile(services, {
+    designId,
+    sourcePath: path,
+  });
+  if (error) {
+    return { error };
+  }
+  return {
+    design: { id: designId, fileName, addedAt: createTimestamp(), ...fields },
+  };
+}
+
+/** Opens the picker and makes the chosen image the candidate for `side`. */
+export const chooseDesign = side => async (dispatch, getState, services) => {
+  if (selectIsImporting(getState())) {
+    return;
+  }
+  const designId = createId();
+  dispatch(startImport(designId));
+  const outcome = await pickDesign(services, designId);
+  dispatch(finishImport({ designId, side, ...outcome }));
+
+  // A newer import still needs its temporary copy, and removes both when it ends.
+  // A failed removal is also repeated by the next import.
+  await Promise.allSettled([
+    !selectIsImporting(getState()) && services.picker.removeTemporaryCopies(),
+    dispatch(cleanUpDesigns()),
+  ]);
+};
+
+/** Drops the candidates and any import in progress, with their files. */
+export const discardCandidates = () => dispatch => {
+  dispatch(resetCandidates());
+  return dispatch(cleanUpDesigns());
+};

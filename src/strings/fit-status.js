@@ -1,0 +1,49 @@
+import { SIDE_LABELS } from './fit-checker';
+import { describeVerdicts } from './fit-verdicts';
+
+/** Joins the lines that `listLines(fit)` returns, naming the side if there are two. */
+function joinSideLines(fits, listLines) {
+  return fits
+    .flatMap(fit =>
+      listLines(fit).map(line =>
+        fits.length > 1 ? `${SIDE_LABELS[fit.side]} · ${line}` : line,
+      ),
+    )
+    .join('\n\n');
+}
+
+function listFindings(fit, verdict) {
+  return describeVerdicts(fit)
+    .filter(row => row.verdict === verdict && row.fix)
+    .map(({ title, finding, fix }) => `${title}: ${finding}\n${fix}`);
+}
+
+/** Lists what keeps a job a draft. */
+export function describeProblems(fits, missingFileSides) {
+  return joinSideLines(fits, fit => {
+    if (missingFileSides.includes(fit.side)) {
+      return ['The design file is no longer on this device. Choose it again.'];
+    }
+    return fit.design ? listFindings(fit, 'fail') : [];
+  });
+}
+
+/** Lists the warnings and the sides without a design. Empty when there are none. */
+export function describeWarnings(fits) {
+  return joinSideLines(fits, fit =>
+    fit.design ? listFindings(fit, 'warn') : ['No design attached'],
+  );
+}
+
+export const fitStatusStrings = {
+  attach: 'Attach to job',
+  recheck: 'Re-check',
+  markReady: 'Mark ready',
+  attachedAndChecked: 'Attached. The job is checked and saved.',
+  attachedAsDraft: 'Attached. The job stays a draft until no check fails.',
+  checked: 'Job checked and saved',
+  ready: 'Job marked ready',
+  problemsTitle: 'Not ready to print',
+  showDesign: 'Go to design',
+  warningsTitle: 'Mark ready with warnings?',
+};
