@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { version } from '../../../app.json';
+import appIcon from '../../../assets/icon.png';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
@@ -14,6 +15,7 @@ export function AboutScreen() {
     <Screen title={aboutStrings.title}>
       <ScrollBody tabIndex={0}>
         <View style={styles.identity}>
+          <Image aria-hidden source={appIcon} style={styles.appIcon} />
           <Heading variant="total" isCentered>
             {commonStrings.appName}
           </Heading>
@@ -36,6 +38,12 @@ export function AboutScreen() {
 
 const styles = StyleSheet.create({
   identity: { gap: spacing.xs, padding: spacing.lg },
+  appIcon: {
+    width: 96,
+    height: 96,
+    alignSelf: 'center',
+    marginBottom: spacing.sm,
+  },
   section: { gap: spacing.sm },
   title: { flexShrink: 1 },
 });
