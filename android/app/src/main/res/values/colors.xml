@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#183D72</color>
+</resources>
