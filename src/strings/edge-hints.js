@@ -7,6 +7,7 @@ const MESSAGES_BY_REASON = {
     'The edges are checked once the design matches the shape of the job.',
   'low-resolution':
     'There is too little detail at this size. Check the edges by eye.',
+  'no-margin': 'Set a bleed or a safe margin in Settings to check the edges.',
   unreadable: 'The design could not be read. Choose it again.',
 };
 
@@ -45,7 +46,7 @@ export const edgeHintStrings = {
         MESSAGES_BY_REASON[reason] ?? describeUncertainEdges(uncertainEdges),
     }[status]),
   hintTitles: {
-    'margin-content': edge => `Text or logo near the ${edge} edge`,
+    'margin-content': edge => `Content near the ${edge} edge`,
     'blank-bleed': edge => `Blank bleed on the ${edge} edge`,
   },
   hintDetail: (kind, areaCount) =>

@@ -7,7 +7,8 @@ const TRIM_TOLERANCE_MM = 0.5;
 const MAX_BLANK_INK = 6;
 const MIN_INK_STEP = 10;
 // Shorter runs are letters or corners of shapes that happen to touch the trim.
-const MIN_RUN_MM = 8;
+const MIN_RUN_MM = 12;
+const COLUMNS_PER_STEP = 16;
 
 function getInk(pixels, index) {
   const red = index * CHANNEL_COUNT;
@@ -20,18 +21,18 @@ export function getArtworkDepth({ trimDepth, pixelsPerMm }) {
 }
 
 /**
- * Generator. Returns the `{ start, end }` runs of `band` where the bleed is
+ * Generator. Returns a flag per offset of `band`, set where the bleed is
  * white and ink starts at the trim line.
  */
 export function* findBlankBleed(raster, band) {
   const { pixels, pixelsPerMm, trimDepth } = raster;
   const { origin, length, offsetStride, depthStride } = band;
   const bleedRowCount = Math.floor(trimDepth - TRIM_TOLERANCE_MM * pixelsPerMm);
+  const blankFlags = new Uint8Array(length);
   if (!raster.mayHaveBleed || bleedRowCount < 1) {
-    return [];
+    return blankFlags;
   }
   const artworkDepth = getArtworkDepth(raster);
-  const blankFlags = new Uint8Array(length);
   for (let offset = 0; offset < length; offset++) {
     const borderIndex = origin + offset * offsetStride;
     const artworkInk = getInk(pixels, borderIndex + artworkDepth * depthStride);
@@ -42,11 +43,12 @@ export function* findBlankBleed(raster, band) {
       inkSum += getInk(pixels, borderIndex + depth * depthStride);
     }
     blankFlags[offset] = inkSum <= maxInkSum ? 1 : 0;
-    if (offset % 32 === 0) {
+    if (offset % COLUMNS_PER_STEP === 0) {
       yield;
     }
   }
-  return findRuns(blankFlags, 1).filter(
-    ({ start, end }) => end - start >= MIN_RUN_MM * pixelsPerMm,
-  );
+  findRuns(blankFlags, 1)
+    .filter(({ start, end }) => end - start < MIN_RUN_MM * pixelsPerMm)
+    .forEach(({ start, end }) => blankFlags.fill(0, start, end));
+  return blankFlags;
 }

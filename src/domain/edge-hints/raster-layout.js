@@ -4,6 +4,7 @@ import { getProofGeometry } from '../preflight/proof-geometry';
 const MAX_PIXELS_PER_MM = 5;
 const MIN_PIXELS_PER_MM = 1;
 const MIN_SIDE_PX = 40;
+const MIN_SAFE_DEPTH_PX = 5;
 
 // Whole pixels let a preview that is not reduced be copied without resampling.
 function scaleRect({ x, y, width, height }, scale) {
@@ -18,7 +19,8 @@ function scaleRect({ x, y, width, height }, scale) {
 /**
  * Plans the raster in which the bleed box of `{ design, trimSize, settings }` is
  * analysed. A depth is a distance in pixels from the raster's border. Returns only
- * `{ reason }`, 'wrong-shape' or 'low-resolution', if the design cannot be analysed.
+ * `{ reason }` if the design cannot be analysed: 'wrong-shape', 'no-margin' or
+ * 'low-resolution'.
  */
 export function getRasterLayout(inputs, previewWidthPx) {
   const bleedFinding = getBleedFinding(inputs);
@@ -26,6 +28,9 @@ export function getRasterLayout(inputs, previewWidthPx) {
     return { reason: 'wrong-shape' };
   }
   const { bleedRect, trimRect, safeRect, imageRect } = getProofGeometry(inputs);
+  if (safeRect.x === 0) {
+    return { reason: 'no-margin' };
+  }
   const pixelsPerMm = Math.min(
     MAX_PIXELS_PER_MM,
     previewWidthPx / imageRect.width,
@@ -34,8 +39,10 @@ export function getRasterLayout(inputs, previewWidthPx) {
     bleedRect,
     pixelsPerMm,
   );
+  const safeDepth = safeRect.x * pixelsPerMm;
   if (
     pixelsPerMm < MIN_PIXELS_PER_MM ||
+    safeDepth < MIN_SAFE_DEPTH_PX ||
     Math.min(widthPx, heightPx) < MIN_SIDE_PX
   ) {
     return { reason: 'low-resolution' };
@@ -45,7 +52,7 @@ export function getRasterLayout(inputs, previewWidthPx) {
     heightPx,
     pixelsPerMm,
     trimDepth: trimRect.x * pixelsPerMm,
-    safeDepth: safeRect.x * pixelsPerMm,
+    safeDepth,
     bleedRect,
     imagePixelRect: scaleRect(imageRect, pixelsPerMm),
     mayHaveBleed: bleedFinding !== 'no-bleed',

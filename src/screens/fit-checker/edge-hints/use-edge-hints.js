@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useServices } from '../../../components/hooks/use-services';
 import { runInChunks } from '../../../domain/edge-hints/run-in-chunks';
@@ -9,6 +9,16 @@ const NO_FINDINGS = { hints: [], uncertainEdges: [], reason: null };
 const NO_DESIGN = { ...NO_FINDINGS, status: 'none' };
 const CHECKING = { ...NO_FINDINGS, status: 'checking' };
 const UNREADABLE = { reason: 'unreadable' };
+
+// Results outlive the screen, for as long as the service that holds the files.
+const cachesByImageService = new WeakMap();
+
+function getCache(imageService) {
+  if (!cachesByImageService.has(imageService)) {
+    cachesByImageService.set(imageService, new Map());
+  }
+  return cachesByImageService.get(imageService);
+}
 
 function getCacheKey({ design, trimSize, settings }) {
   return [
@@ -52,19 +62,18 @@ async function analyzePreview(imageService, inputs, signal) {
  */
 export function useEdgeHints({ design, trimSize, settings }) {
   const { images } = useServices();
-  const [resultsByKey, setResultsByKey] = useState({});
+  const [, forceUpdate] = useReducer(count => count + 1, 0);
+  const cache = getCache(images);
   const inputs = { design, trimSize, settings };
   const key = design ? getCacheKey(inputs) : null;
-  const result = design ? resultsByKey[key] ?? CHECKING : NO_DESIGN;
+  const result = design ? cache.get(key) ?? CHECKING : NO_DESIGN;
 
   const updateResult = useLatestCallback(async signal => {
     const findings = await analyzePreview(images, inputs, signal);
     if (!signal.aborted) {
       const fields = { ...NO_FINDINGS, ...findings };
-      setResultsByKey(results => ({
-        ...results,
-        [key]: { ...fields, status: getStatus(fields) },
-      }));
+      cache.set(key, { ...fields, status: getStatus(fields) });
+      forceUpdate();
     }
   });
 
