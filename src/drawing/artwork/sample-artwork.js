@@ -1,4 +1,4 @@
-import { PaintStyle, Skia } from '@shopify/react-native-skia';
+import { ClipOp, PaintStyle, Skia } from '@shopify/react-native-skia';
 import { renderSheetImage } from './render-sheet-image';
 
 const LONG_SIDE_PX = 1536;
@@ -10,36 +10,38 @@ const TEAL = '#12868C';
 const CORAL = '#EF5638';
 const AMBER = '#F7B32B';
 
-// Each shape fills part of a unit square.
+// Each shape is clipped to a unit square. Quadrants overshoot it to join seamlessly.
 const DISC = 'M.12 .5a.38 .38 0 1 0 .76 0a.38 .38 0 1 0 -.76 0';
-const QUADRANT = 'M0 1A1 1 0 0 1 1 0V1z';
+const QUADRANT = 'M0 2V1A1 1 0 0 1 1 0H2V2z';
+const SMALL_QUADRANT = 'M.3 2V1A.7 .7 0 0 1 1 .3H2V2z';
 const LEAF = 'M0 1A1 1 0 0 1 1 0A1 1 0 0 1 0 1z';
 const SEMICIRCLES = 'M0 0a.5 .5 0 0 0 1 0zM0 .5a.5 .5 0 0 0 1 0z';
 
 // Each tile is [background colour, shape colour, shape, rotation in degrees].
+// The rows run upwards from the bottom of the sheet.
 const TILE_ROWS = [
   [
-    [WHITE, NAVY, QUADRANT, 0],
+    [NAVY, CORAL, LEAF, 0],
+    [TEAL, WHITE, LEAF, 90],
+    [AMBER, NAVY, SMALL_QUADRANT, 270],
+    [WHITE, NAVY, SMALL_QUADRANT, 180],
+  ],
+  [
+    [AMBER, WHITE, LEAF, 90],
+    [NAVY, TEAL, LEAF, 0],
+    [WHITE, NAVY, SMALL_QUADRANT, 0],
+    [CORAL, NAVY, SMALL_QUADRANT, 90],
+  ],
+  [
+    [WHITE, TEAL, QUADRANT, 0],
     [WHITE, CORAL, QUADRANT, 90],
     [WHITE, AMBER, DISC, 0],
     [WHITE, TEAL, LEAF, 0],
   ],
   [
-    [AMBER, WHITE, SEMICIRCLES, 0],
-    [NAVY, TEAL, LEAF, 90],
-    [NAVY, WHITE, LEAF, 0],
-    [CORAL, NAVY, QUADRANT, 180],
-  ],
-  [
-    [TEAL, NAVY, QUADRANT, 0],
-    [NAVY, CORAL, LEAF, 0],
-    [NAVY, AMBER, LEAF, 90],
-    [WHITE, TEAL, SEMICIRCLES, 270],
-  ],
-  [
     [CORAL, WHITE, DISC, 0],
     [WHITE, NAVY, SEMICIRCLES, 0],
-    [TEAL, NAVY, QUADRANT, 270],
+    [NAVY, AMBER, QUADRANT, 270],
     [WHITE, CORAL, QUADRANT, 180],
   ],
 ];
@@ -84,31 +86,29 @@ function getLayout({ widthMm, heightMm }) {
   if (widthMm > heightMm) {
     const x = widthMm - titleLength;
     return {
-      grid: { y: 0, tileSize, rowCount: shortCount, columnCount: longCount },
+      grid: { tileSize, rowCount: shortCount, columnCount: longCount },
       titleRect: { x, width: titleLength, height: heightMm },
     };
   }
-  const y = titleLength;
   return {
-    grid: { y, tileSize, rowCount: longCount, columnCount: shortCount },
+    grid: { tileSize, rowCount: longCount, columnCount: shortCount },
     titleRect: { x: 0, width: widthMm, height: titleLength },
   };
 }
 
 function drawTile(canvas, [backgroundColor, shapeColor, shape, rotation]) {
-  const background = createPaint(backgroundColor);
-  // Anti-aliased backgrounds would leave a pale seam between tiles.
-  background.setAntiAlias(false);
-  canvas.drawRect(Skia.XYWHRect(0, 0, 1, 1), background);
+  // An anti-aliased clip would leave a pale seam between tiles.
+  canvas.clipRect(Skia.XYWHRect(0, 0, 1, 1), ClipOp.Intersect, false);
+  canvas.drawPaint(createPaint(backgroundColor));
   canvas.rotate(rotation, 0.5, 0.5);
   drawShape(canvas, shape, createPaint(shapeColor));
 }
 
-function drawGrid(canvas, { y, tileSize, rowCount, columnCount }) {
+function drawGrid(canvas, { tileSize, rowCount, columnCount }, heightMm) {
   for (let row = 0; row < rowCount; row++) {
     for (let column = 0; column < columnCount; column++) {
       canvas.save();
-      canvas.translate(column * tileSize, y + row * tileSize);
+      canvas.translate(column * tileSize, heightMm - (row + 1) * tileSize);
       canvas.scale(tileSize, tileSize);
       drawTile(canvas, TILE_ROWS[row % PATTERN_SIZE][column % PATTERN_SIZE]);
       canvas.restore();
@@ -135,7 +135,7 @@ export function createSampleArtwork(trimSize) {
   const { grid, titleRect } = getLayout(trimSize);
   const image = renderSheetImage(trimSize, LONG_SIDE_PX, canvas => {
     canvas.clear(Skia.Color(WHITE));
-    drawGrid(canvas, grid);
+    drawGrid(canvas, grid, trimSize.heightMm);
     drawTitle(canvas, titleRect);
   });
   return { image, crop: FULL_CROP };
