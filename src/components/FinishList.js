@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { selectCurrency } from '../store/data-slice';
+import { calculatorStrings } from '../strings/calculator';
+import { optionStrings } from '../strings/options';
+import { Button } from './Button';
+import { useFinishToggle } from './hooks/use-finish-toggle';
+import { ToggleRow } from './ListRow';
+import { ListSheet } from './overlays/ListSheet';
+
+export function FinishRow({ finish }) {
+  const currency = useSelector(selectCurrency);
+  const { isOn, costText, toggle } = useFinishToggle(finish);
+  return (
+    <ToggleRow
+      title={finish.label}
+      detail={optionStrings.finishRate(finish, currency)}
+      value={costText}
+      isOn={isOn}
+      onToggle={toggle}
+    />
+  );
+}
+
+/** A link that opens every finish in a searchable sheet. */
+export function FinishListButton({ finishes }) {
+  const [isListOpen, setListOpen] = useState(false);
+  return (
+    <>
+      <Button
+        variant="link"
+        label={calculatorStrings.showAllFinishes(finishes.length)}
+        onPress={() => setListOpen(true)}
+      />
+      {isListOpen && (
+        <ListSheet
+          title={calculatorStrings.finishes}
+          items={finishes}
+          getSearchText={finish => finish.label}
+          renderRow={finish => <FinishRow key={finish.id} finish={finish} />}
+          onClose={() => setListOpen(false)}
+        />
+      )}
+    </>
+  );
+}

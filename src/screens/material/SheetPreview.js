@@ -1,0 +1,96 @@
+import { useMemo } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { Canvas } from '@shopify/react-native-skia';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSelector } from 'react-redux';
+import { formatDimensions } from '../../domain/format/format-length';
+import { getPrintedSides } from '../../domain/jobs/job-options';
+import { getExampleKinds } from '../../domain/material/finish-kinds';
+import { getSheetLayout } from '../../domain/material/sheet-layout';
+import { MaterialScene } from '../../drawing/material/MaterialScene';
+import { selectUnits } from '../../store/data-slice';
+import {
+  selectJobOptions,
+  selectTrimSize,
+} from '../../store/working-job-selectors';
+import { materialStrings } from '../../strings/material';
+import { PreviewControls } from './PreviewControls';
+import { useSheetPose } from './use-sheet-pose';
+
+function getBackText({ back }) {
+  return back ? materialStrings.back : materialStrings.blankBack;
+}
+
+function getCaption({ artwork, finishes, isCloseUp, isFlipped }) {
+  if ([artwork.frontStatus, artwork.backStatus].includes('loading')) {
+    return materialStrings.loading;
+  }
+  if (isFlipped) {
+    return getBackText(artwork);
+  }
+  const exampleKinds = getExampleKinds(finishes);
+  if (exampleKinds.length > 0) {
+    return materialStrings.exampleCaption(exampleKinds);
+  }
+  if (isCloseUp) {
+    return materialStrings.closeUpHint;
+  }
+  return artwork.frontStatus === 'ready'
+    ? materialStrings.hint
+    : materialStrings.sampleHint;
+}
+
+export function SheetPreview({ artwork, width, height }) {
+  const { paper, finishes, colorMode } = useSelector(selectJobOptions);
+  const trimSize = useSelector(selectTrimSize);
+  const units = useSelector(selectUnits);
+  const layout = useMemo(
+    () => getSheetLayout(trimSize, { width, height }),
+    [trimSize, width, height],
+  );
+  const { pose, gesture, isCloseUp, isFlipped, toggleCloseUp, toggleSide } =
+    useSheetPose({ layout, paper, finishes });
+  const isTwoSided = getPrintedSides(colorMode).includes('back');
+  const description = materialStrings.describeSheet({
+    sideText: isFlipped ? getBackText(artwork) : materialStrings.front,
+    sizeText: formatDimensions(trimSize, units),
+    isCloseUp,
+    paper,
+    finishes,
+  });
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label={description}
+          style={styles.fill}
+        >
+          {/* In the default Display P3 canvas, iOS would read the sRGB tint as P3. */}
+          <Canvas colorSpace="srgb" style={styles.fill}>
+            <MaterialScene
+              layout={layout}
+              paper={paper}
+              finishes={finishes}
+              artwork={artwork}
+              pose={pose}
+              pixelRatio={PixelRatio.get()}
+            />
+          </Canvas>
+        </View>
+      </GestureDetector>
+      <PreviewControls
+        caption={getCaption({ artwork, finishes, isCloseUp, isFlipped })}
+        isCloseUp={isCloseUp}
+        isFlipped={isFlipped}
+        onZoom={() => toggleCloseUp()}
+        onFlip={isTwoSided ? toggleSide : undefined}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
