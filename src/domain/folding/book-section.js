@@ -11,15 +11,15 @@ import {
 const GUTTER = { x: 0, z: 0 };
 const RIGHT_ANGLE = Math.PI / 2;
 const OPEN_HALF_ANGLE = 80 * DEGREE;
-const PAGE_BULGE = 0.55;
-const COVER_BULGE = 0.3;
+const PAGE_BULGE = 0.45;
+const COVER_BULGE = 0.22;
 const FAN_ANGLE = 1.5 * DEGREE;
 // How far the fore-edge of a turning leaf leads its root, as a share of the turn.
 const LEAF_CURL = 0.3;
 // The range of progress in which each leaf turns from left to right.
 const LEAF_TURN_RANGES = [
-  [0, 0.44],
-  [0.44, 0.76],
+  [0, 0.42],
+  [0.46, 0.8],
 ];
 const SHEET_INDICES = { frontHalf: 0, backHalf: 1, spine: 2, leaf: 3 };
 

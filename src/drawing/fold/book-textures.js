@@ -4,23 +4,24 @@ import { fillRect } from '../document/blocks';
 import { createTexture, renderArtwork } from './paper-texture';
 import { drawBlankPage, drawLayoutPage } from './placeholder-pages';
 
-const LONG_SIDE_PX = 1024;
+const LONG_SIDE_PX = 896;
 const PAGE_INDICES = [0, 1, 2, 3, 4, 5];
 const CENTER_PAGE_INDICES = [2, 3];
 const SPINE_CROP_FRACTION = 0.004;
 const MIRRORED_CROP = { x: 1, y: 0, width: -1, height: 1 };
-const FORE_EDGE_LINE_COUNT = 6;
+const FORE_EDGE_LINE_COUNT = 16;
+const SAMPLE_SPINE_COLOR = '#EF5638';
 const SHADE_COLOR = 'rgba(0, 0, 0, 0.16)';
 const HIGHLIGHT_COLOR = 'rgba(255, 255, 255, 0.22)';
 // The score on which a glued cover hinges, as fractions of the page width.
 const SCORE = { inset: 0.04, width: 0.005 };
 // Fractions of the page height. The wire is enlarged, to show on a phone.
-const STAPLE = { centers: [0.25, 0.75], length: 0.075, width: 0.016 };
+const STAPLE = { centers: [0.25, 0.75], length: 0.085, width: 0.02 };
 // Each layer is [colour, share of the wire's width].
 const STAPLE_LAYERS = [
-  ['#30353C', 1],
-  ['#8D949E', 0.7],
-  ['#F4F6F8', 0.34],
+  ['#23272D', 1],
+  ['#69717C', 0.64],
+  ['#C9CED6', 0.24],
 ];
 
 function drawStaples(canvas, { height }, spineX) {
@@ -57,6 +58,10 @@ function drawForeEdge({ canvas, rect }) {
       SHADE_COLOR,
     );
   }
+}
+
+function drawSampleSpine({ canvas, rect }) {
+  fillRect(canvas, rect, SAMPLE_SPINE_COLOR);
 }
 
 /** A design has no spine, so the left edge of the front cover continues across it. */
@@ -123,7 +128,9 @@ export function createBookTextures(options) {
     ...Object.fromEntries(pages),
     frontCover: createCover(print.front, binding.crop),
     backCover: createCover(back, MIRRORED_CROP),
-    spine: createSpineTexture(print.front),
+    spine: print.isSample
+      ? createTexture(renderPage(drawSampleSpine))
+      : createSpineTexture(print.front),
     foreEdge: createTexture(renderPage(drawForeEdge)),
   };
 }

@@ -36,7 +36,7 @@ function drawIllustration(canvas, rect, [skyColor, sunColor, ...hillColors]) {
   const { x, y, width, height } = rect;
   const paint = Skia.Paint();
   canvas.save();
-  canvas.clipRect(rect, ClipOp.Intersect, true);
+  canvas.clipRect(rect, ClipOp.Intersect, false);
   fillRect(canvas, rect, skyColor);
   paint.setColor(Skia.Color(sunColor));
   const radius = 0.24 * Math.min(width, height);
