@@ -63,8 +63,8 @@ export const inkStrings = {
   estimateTitle: 'Estimated from your design',
   estimating: 'Measuring the ink…',
   unreadableTitle: 'Could not read image',
-  unreadableMessage:
-    'The design’s file is missing or damaged. Choose it again to estimate its ink.',
+  unreadableMessage: sideName =>
+    `The ${sideName} design is missing or damaged. Choose it again to estimate its ink.`,
   coverage: coveragePct => `About ${formatPercent(coveragePct)} coverage`,
   coverageScale: 'Solid black is about 100%',
   matchesLevel: level => `Matches ${INK_LEVEL_LABELS[level]}`,

@@ -34,7 +34,7 @@ export function EstimateCard() {
   const job = useSelector(selectWorkingJob);
   const { colorMode } = useSelector(selectJobOptions);
   const sides = useDesignSides();
-  const hasStatus = status => sides.some(side => side.status === status);
+  const unreadableSide = sides.find(side => side.status === 'unreadable');
 
   if (sides.length === 0) {
     return (
@@ -46,18 +46,18 @@ export function EstimateCard() {
       />
     );
   }
-  if (hasStatus('unreadable')) {
+  if (unreadableSide) {
     return (
       <ChooseDesignCard
         icon="image-broken-variant"
         tone="fail"
         title={inkStrings.unreadableTitle}
-        message={inkStrings.unreadableMessage}
+        message={inkStrings.unreadableMessage(unreadableSide.name)}
       />
     );
   }
 
-  const estimate = hasStatus('loading')
+  const estimate = sides.some(side => side.status === 'loading')
     ? null
     : averageInkEstimates(sides.map(side => side.estimate));
   return (

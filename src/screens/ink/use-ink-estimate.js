@@ -66,6 +66,7 @@ export function useInkEstimate(design) {
   if (estimate) {
     return { status: 'ready', estimate };
   }
-  const isFinished = isEqual(finishedRequest, { design, crop });
+  const isFinished =
+    finishedRequest?.design === design && finishedRequest.crop === crop;
   return { status: isFinished ? 'unreadable' : 'loading' };
 }
