@@ -29,20 +29,10 @@ export const TRIM_SIZES = {
   A0: { widthMm: 841, heightMm: 1189 },
 };
 
-export function decodeImage(bytes) {
-  return Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes));
-}
-
-function addJpegNoise(image, quality) {
-  const bytes = image.encodeToBytes(ImageFormat.JPEG, quality);
-  image.dispose();
-  return decodeImage(bytes);
-}
-
 /**
  * Draws `layers` into the preview that the app would store of a 300 DPI export.
  * The size is random unless `sizeName` is given, and half the flyers are JPEGs.
- * Returns `{ image, inputs, sizeName, expectedHint }`; the caller disposes of `image`.
+ * Returns `{ bytes, format, inputs, sizeName, expectedHint }`.
  */
 export function generateFlyer({ seed, layers, photo, ...options }) {
   const random = createRandom(seed);
@@ -62,8 +52,10 @@ export function generateFlyer({ seed, layers, photo, ...options }) {
   canvas.scale(pixelsPerMm, heightPx / geometry.bleedRect.height);
   const sheet = { ...geometry, canvas, pixelsPerMm, random, photo };
   const expectedHint = layers.map(drawLayer => drawLayer(sheet)).find(Boolean);
-  const snapshot = surface.makeImageSnapshot();
+  const image = surface.makeImageSnapshot();
+  const format = jpegQuality ? 'JPEG' : 'PNG';
+  const bytes = image.encodeToBytes(ImageFormat[format], jpegQuality);
+  image.dispose();
   surface.dispose();
-  const image = jpegQuality ? addJpegNoise(snapshot, jpegQuality) : snapshot;
-  return { image, inputs, sizeName, expectedHint };
+  return { bytes, format, inputs, sizeName, expectedHint };
 }

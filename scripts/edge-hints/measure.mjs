@@ -4,10 +4,12 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { decodeImageFile, listImagePaths } from '../support/image-files.mjs';
 import { importAppModules } from '../support/import-app-modules.mjs';
+import { skiaExports } from '../support/skia.mjs';
 import { generateFlyer } from './flyers.mjs';
 import { printAccuracy, printChunkTimes } from './report.mjs';
 import { FLYER_SCENARIOS, PHOTO_SCENARIOS } from './scenarios.mjs';
 
+const { Skia } = skiaExports;
 const { analyzeEdges, runChunk } = await importAppModules([
   'src/domain/edge-hints/run-in-chunks.js',
   'src/drawing/edge-hints/analyze-edges.js',
@@ -23,16 +25,28 @@ const { values: options, positionals: imageDirectories } = parseArgs({
   },
 });
 
-function analyzeFlyer({ image, inputs }) {
+// CPU time, unlike elapsed time, does not count waiting for a busy machine.
+function measureCpuTime(task) {
+  const startUsage = process.cpuUsage();
+  const result = task();
+  const { user, system } = process.cpuUsage(startUsage);
+  return [result, (user + system) / 1000];
+}
+
+function analyzeFlyer({ bytes, inputs }) {
+  const [image, decodeTimeMs] = measureCpuTime(() =>
+    Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes)),
+  );
   const steps = analyzeEdges(image, inputs);
   const chunkTimesMs = [];
-  let step;
-  do {
-    const startTimeMs = performance.now();
-    step = runChunk(steps);
-    chunkTimesMs.push(performance.now() - startTimeMs);
-  } while (!step.done);
-  return { ...step.value, chunkTimesMs };
+  for (;;) {
+    const [step, timeMs] = measureCpuTime(() => runChunk(steps));
+    chunkTimesMs.push(timeMs);
+    if (step.done) {
+      image.dispose();
+      return { ...step.value, times: { decodeTimeMs, chunkTimesMs } };
+    }
+  }
 }
 
 function hasOverlap(first, second) {
@@ -61,12 +75,12 @@ function getOutcome(expectedHint, { hints, uncertainEdges }) {
 function writeErrorCase(
   outputDirectory,
   name,
-  { image, expectedHint },
+  { bytes, format, expectedHint },
   { hints },
 ) {
   const basePath = path.join(outputDirectory, name.replace(/\W+/g, '-'));
   mkdirSync(outputDirectory, { recursive: true });
-  writeFileSync(`${basePath}.png`, image.encodeToBytes());
+  writeFileSync(`${basePath}.${format.toLowerCase()}`, bytes);
   writeFileSync(`${basePath}.json`, JSON.stringify({ expectedHint, hints }));
 }
 
@@ -86,12 +100,11 @@ function runTrial({ scenarioName, ...flyerOptions }) {
       result,
     );
   }
-  flyer.image.dispose();
   return {
     ...outcome,
     scenarioName,
     sizeName,
-    chunkTimesMs: result.chunkTimesMs,
+    ...result.times,
   };
 }
 

@@ -39,6 +39,10 @@ function summarizeChunkTimes(trials) {
     trial.chunkTimesMs.reduce((sum, timeMs) => sum + timeMs),
   );
   return {
+    'median decode (ms)': getPercentile(
+      trials.map(trial => trial.decodeTimeMs),
+      50,
+    ),
     'median chunk (ms)': getPercentile(timesMs, 50),
     '99th percentile (ms)': getPercentile(timesMs, 99),
     'longest (ms)': getPercentile(timesMs, 100),

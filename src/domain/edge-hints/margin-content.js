@@ -94,8 +94,7 @@ export function* findMarginContent(raster, band, contourMap) {
   );
   const contentFlags = new Uint8Array(band.length);
   let isUncertain = band.textureFlags.includes(1);
-  // A contour is at least 2 px thick, so every other row is enough.
-  for (let depth = maxDepth; depth >= minDepth; depth -= 2) {
+  for (let depth = maxDepth; depth >= minDepth; depth--) {
     const row = yield* scanRow(contourMap, band, depth, contentFlags);
     if (row.hasPattern) {
       return { contentFlags: contentFlags.fill(0), isUncertain: true };

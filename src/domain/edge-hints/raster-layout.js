@@ -7,22 +7,20 @@ const MIN_SIDE_PX = 40;
 const MIN_SAFE_DEPTH_PX = 5;
 
 // Whole pixels let a preview that is not reduced be copied without resampling.
-function scaleRect({ x, y, width, height }, scale) {
+function scaleSize({ width, height }, scale) {
   return {
-    x: Math.round(x * scale),
-    y: Math.round(y * scale),
-    width: Math.round(width * scale),
-    height: Math.round(height * scale),
+    widthPx: Math.round(width * scale),
+    heightPx: Math.round(height * scale),
   };
 }
 
 /**
  * Plans the raster in which the bleed box of `{ design, trimSize, settings }` is
- * analysed. A depth is a distance in pixels from the raster's border. Returns only
- * `{ reason }` if the design cannot be analysed: 'wrong-shape', 'no-margin' or
- * 'low-resolution'.
+ * analysed. The image is centred in it at `imageSize`, and a depth is a distance
+ * in pixels from its border. Returns only `{ reason }` if the design cannot be
+ * analysed: 'wrong-shape', 'no-margin' or 'low-resolution'.
  */
-export function getRasterLayout(inputs, previewWidthPx) {
+export function getRasterLayout(inputs, previewSize) {
   const bleedFinding = getBleedFinding(inputs);
   if (bleedFinding === 'wrong-shape') {
     return { reason: 'wrong-shape' };
@@ -33,12 +31,10 @@ export function getRasterLayout(inputs, previewWidthPx) {
   }
   const pixelsPerMm = Math.min(
     MAX_PIXELS_PER_MM,
-    previewWidthPx / imageRect.width,
+    Math.max(previewSize.widthPx, previewSize.heightPx) /
+      Math.max(imageRect.width, imageRect.height),
   );
-  const { width: widthPx, height: heightPx } = scaleRect(
-    bleedRect,
-    pixelsPerMm,
-  );
+  const { widthPx, heightPx } = scaleSize(bleedRect, pixelsPerMm);
   const safeDepth = safeRect.x * pixelsPerMm;
   if (
     pixelsPerMm < MIN_PIXELS_PER_MM ||
@@ -54,7 +50,7 @@ export function getRasterLayout(inputs, previewWidthPx) {
     trimDepth: trimRect.x * pixelsPerMm,
     safeDepth,
     bleedRect,
-    imagePixelRect: scaleRect(imageRect, pixelsPerMm),
+    imageSize: scaleSize(imageRect, pixelsPerMm),
     mayHaveBleed: bleedFinding !== 'no-bleed',
   };
 }

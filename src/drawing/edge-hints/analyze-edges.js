@@ -12,11 +12,17 @@ import { getRasterLayout } from '../../domain/edge-hints/raster-layout';
 const ROWS_PER_STEP = 16;
 
 /** Draws the bleed box from `firstRow` down, on white because transparency is bare paper. */
-function drawRows(canvas, image, { x, y, width, height }, firstRow) {
+function drawRows(canvas, image, { widthPx, heightPx, imageSize }, firstRow) {
   canvas.clear(Skia.Color('white'));
   canvas.save();
-  canvas.translate(x, y - firstRow);
-  canvas.scale(width / image.width(), height / image.height());
+  canvas.translate(
+    Math.round((widthPx - imageSize.widthPx) / 2),
+    Math.round((heightPx - imageSize.heightPx) / 2) - firstRow,
+  );
+  canvas.scale(
+    imageSize.widthPx / image.width(),
+    imageSize.heightPx / image.height(),
+  );
   // The native drawImageRectOptions has a strict source rect, which disables mipmaps.
   canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
   canvas.restore();
@@ -33,7 +39,7 @@ function* readRasterPixels(image, layout) {
     const canvas = surface.getCanvas();
     const pixels = new Uint8Array(widthPx * heightPx * CHANNEL_COUNT);
     for (let row = 0; row < heightPx; row += ROWS_PER_STEP) {
-      drawRows(canvas, image, layout.imagePixelRect, row);
+      drawRows(canvas, image, layout, row);
       const rowPixels = canvas.readPixels(0, 0, {
         width: widthPx,
         height: Math.min(ROWS_PER_STEP, heightPx - row),
@@ -55,7 +61,10 @@ function* readRasterPixels(image, layout) {
  * of findEdgeHints, or `{ reason }` if the design cannot be analysed.
  */
 export function* analyzeEdges(image, inputs) {
-  const layout = getRasterLayout(inputs, image.width());
+  const layout = getRasterLayout(inputs, {
+    widthPx: image.width(),
+    heightPx: image.height(),
+  });
   if (layout.reason) {
     return { reason: layout.reason };
   }

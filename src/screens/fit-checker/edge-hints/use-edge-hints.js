@@ -57,8 +57,8 @@ async function analyzePreview(imageService, inputs, signal) {
  * geometry. Returns `{ status, hints, uncertainEdges, reason }`:
  * - `status` is 'none', 'checking', 'clear', 'found' or 'cannot-tell'.
  * - `hints` and `uncertainEdges` are as findEdgeHints returns them.
- * - `reason` is 'wrong-shape', 'low-resolution' or 'unreadable' when no edge
- *   could be analysed, and null otherwise.
+ * - `reason` is 'unreadable' or a reason of getRasterLayout when no edge could
+ *   be analysed, and null otherwise.
  */
 export function useEdgeHints({ design, trimSize, settings }) {
   const { images } = useServices();
