@@ -6,7 +6,7 @@ export const compareStrings = {
   cardTitle: 'Compare options',
   cardDetail: 'Find what fits your budget and deadline',
   budget: 'Budget',
-  noBudget: 'Any amount',
+  noBudget: 'Any',
   deadline: 'Needed by',
   noDeadline: 'Any day',
   deadlineNote: 'Each day shows the cheapest speed that is on time.',

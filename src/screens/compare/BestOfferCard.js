@@ -17,21 +17,24 @@ import { jobStrings } from '../../strings/job';
 import { colors, spacing } from '../../theme';
 
 const MIN_SUMMARY_WIDTH = 150;
+const TITLE_DIGIT_WIDTH = 11;
 
 function OfferSummary({ offer, caption, color, captionColor, onApply }) {
   const { fontScale } = useWindowDimensions();
   const currency = useSelector(selectCurrency);
   const { changes, price, tier, readyDate } = offer;
-  const summary = compareStrings.offerSummary(
-    changes.quantity,
-    formatMoney(price.total, currency),
-  );
+  const totalText = formatMoney(price.total, currency);
+  const summary = compareStrings.offerSummary(changes.quantity, totalText);
+  // The button wraps below the summary before a long total has to break.
+  const flexBasis =
+    Math.max(MIN_SUMMARY_WIDTH, totalText.length * TITLE_DIGIT_WIDTH) *
+    fontScale;
   return (
     <Row style={styles.offer}>
       <View
         accessible
         aria-live="polite"
-        style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
+        style={[styles.summary, { flexBasis }]}
         testID="best-offer"
       >
         <Caption color={captionColor}>{caption}</Caption>
@@ -105,7 +108,6 @@ const styles = StyleSheet.create({
   feasible: { backgroundColor: colors.primary },
   infeasible: { backgroundColor: colors.warnFill },
   heading: { gap: spacing.sm },
-  // The button wraps below the summary at large text sizes.
   offer: { flexWrap: 'wrap', gap: spacing.sm },
   summary: { flexGrow: 1, flexShrink: 1 },
 });

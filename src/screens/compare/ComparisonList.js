@@ -84,7 +84,6 @@ export function ComparisonList() {
     <ListBody
       header={header}
       data={items}
-      keyExtractor={item => item.id}
       renderItem={renderItem}
       ListFooterComponent={
         dimensionName === 'quantity' && (

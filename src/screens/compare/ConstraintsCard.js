@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
-import { FieldRow } from '../../components/fields/FieldFrame';
 import { MoneyField } from '../../components/fields/NumberField';
 import { SelectField } from '../../components/fields/SelectField';
+import { Fill, Row } from '../../components/Row';
 import { Caption } from '../../components/Text';
 import { formatShortDate } from '../../domain/format/format-date';
 import { parseBudget } from '../../domain/pricing/parse-budget';
@@ -14,8 +14,13 @@ import { compareStrings } from '../../strings/compare';
 import { spacing } from '../../theme';
 import { DeadlineSheet } from './DeadlineSheet';
 
+const MIN_BUDGET_WIDTH = 100;
+// More than half the card at 320 pt, which would cut off the month.
+const MIN_DEADLINE_WIDTH = 138;
+
 export function ConstraintsCard() {
   const dispatch = useDispatch();
+  const { fontScale } = useWindowDimensions();
   const currency = useSelector(selectCurrency);
   const { budget, deadline } = useSelector(selectConstraints);
   const [isSheetOpen, setSheetOpen] = useState(false);
@@ -32,25 +37,29 @@ export function ConstraintsCard() {
 
   return (
     <Card style={styles.card}>
-      <FieldRow>
-        <MoneyField
-          label={compareStrings.budget}
-          placeholder={compareStrings.noBudget}
-          currency={currency}
-          parse={text => parseBudget(text, currency)}
-          value={budget}
-          onChange={value => dispatch(editConstraints({ budget: value }))}
-          testID="budget-field"
-        />
-        <SelectField
-          label={compareStrings.deadline}
-          value={
-            deadline ? formatShortDate(deadline) : compareStrings.noDeadline
-          }
-          onPress={openSheet}
-          testID="deadline-field"
-        />
-      </FieldRow>
+      <Row style={styles.fields}>
+        <Fill style={{ minWidth: MIN_BUDGET_WIDTH * fontScale }}>
+          <MoneyField
+            label={compareStrings.budget}
+            placeholder={compareStrings.noBudget}
+            currency={currency}
+            parse={text => parseBudget(text, currency)}
+            value={budget}
+            onChange={value => dispatch(editConstraints({ budget: value }))}
+            testID="budget-field"
+          />
+        </Fill>
+        <Fill style={{ minWidth: MIN_DEADLINE_WIDTH * fontScale }}>
+          <SelectField
+            label={compareStrings.deadline}
+            value={
+              deadline ? formatShortDate(deadline) : compareStrings.noDeadline
+            }
+            onPress={openSheet}
+            testID="deadline-field"
+          />
+        </Fill>
+      </Row>
       {budget === null && deadline === null && (
         <Caption>{compareStrings.constraintsHint}</Caption>
       )}
@@ -67,4 +76,5 @@ export function ConstraintsCard() {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
+  fields: { flexWrap: 'wrap', alignItems: 'flex-start' },
 });

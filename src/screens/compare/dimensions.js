@@ -16,7 +16,6 @@ export const DIMENSIONS = {
   quantity: {
     getItems: (priceList, quantityWindow) =>
       getWindowQuantities(quantityWindow, priceList).map(quantity => ({
-        id: String(quantity),
         label: jobStrings.copyCount(quantity),
         quantity,
         discountPct: getDiscountPct(priceList, quantity),
