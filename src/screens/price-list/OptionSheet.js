@@ -59,7 +59,9 @@ export function OptionSheet({ group, option, onClose }) {
   }
 
   const confirmClose = useDiscardConfirmation({
-    hasChanges: !isEqual(values, option ?? createBlank(values.id)),
+    hasChanges:
+      form.hasInvalidTypedText ||
+      !isEqual(values, option ?? createBlank(values.id)),
     onClose,
   });
 
@@ -70,7 +72,9 @@ export function OptionSheet({ group, option, onClose }) {
 
   // After "Save and add another", Done on the untouched form just closes it.
   const isUntouchedFollowUp =
-    addedLabel !== null && isEqual(values, createBlank(values.id));
+    addedLabel !== null &&
+    !form.hasInvalidTypedText &&
+    isEqual(values, createBlank(values.id));
 
   const footer = (
     <>

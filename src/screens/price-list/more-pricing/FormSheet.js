@@ -29,7 +29,7 @@ export function FormSheet({
   const form = useForm();
   const [values, setValues] = useState(initialValues);
   const confirmClose = useDiscardConfirmation({
-    hasChanges: !isEqual(values, initialValues),
+    hasChanges: form.hasInvalidTypedText || !isEqual(values, initialValues),
     onClose,
   });
   const bindField = createFieldBinder(values, changes =>
