@@ -82,7 +82,8 @@ export const fitCheckerStrings = {
   reportFile: 'File',
   reportPixels: 'Pixels',
   reportFailed: 'Needs fixing before it is printed',
-  reportWarned: count => `Printable, with ${formatCount(count, 'warning')}`,
+  reportWarned: count =>
+    `${formatCount(count, 'warning')} to review before printing`,
   reportPassed: 'Passes all four checks',
   reportFootnote:
     'Checked with Quoin from the image’s shape and pixel size. Colour and spelling are not checked.',

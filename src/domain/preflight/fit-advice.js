@@ -19,7 +19,10 @@ const ARCMINUTE_DISTANCE_CM = 8732;
  * Returns `{ marginMm, dpi }` when the design is the trim size plus an even
  * margin larger than the bleed at a standard DPI, as with crop marks; else null.
  */
-function findEvenMargin({ design, trimSize, settings }) {
+export function findEvenMargin({ design, trimSize, settings }) {
+  if (isExactExport({ design, trimSize, settings })) {
+    return null;
+  }
   for (const dpi of STANDARD_DPIS) {
     const pixelMm = MM_PER_INCH / dpi;
     const marginMm = (design.widthPx * pixelMm - trimSize.widthMm) / 2;
@@ -104,7 +107,7 @@ export function getFitAdvice(fit, { job, sizes }) {
       fit,
       sizes.filter(size => size.id !== job.sizeId),
     ),
-    evenMargin: isExactExport(fit) ? null : findEvenMargin(fit),
+    evenMargin: findEvenMargin(fit),
     largestTrimSize: dpi === 'pass' ? null : getLargestTrimSize(fit),
     sharpDistanceCm:
       job.productType === 'poster' && effectiveDpi > 0

@@ -1,7 +1,9 @@
 import { ClipOp, Skia } from '@shopify/react-native-skia';
 import { formatDateWithYear } from '../../domain/format/format-date';
+import { findEvenMargin } from '../../domain/preflight/fit-advice';
 import { countWarnings, hasFailure } from '../../domain/preflight/fit-report';
 import { joinDetails } from '../../strings/common';
+import { fitAdviceStrings } from '../../strings/fit-advice';
 import {
   fitCheckerStrings as strings,
   formatFitSize,
@@ -51,13 +53,17 @@ function getSummary(result) {
     : { verdict: 'pass', text: strings.reportPassed };
 }
 
+function createTitledBlock(title, detail) {
+  return createStackBlock([
+    createTextBlock(title, { variant: 'body', isBold: true }),
+    createTextBlock(detail, { color: 'textSecondary' }),
+  ]);
+}
+
 function createVerdictBlock({ title, verdict, finding, fix }) {
   return createStackBlock([
     createColumnsBlock({
-      left: createStackBlock([
-        createTextBlock(title, { variant: 'body', isBold: true }),
-        createTextBlock(finding, { color: 'textSecondary' }),
-      ]),
+      left: createTitledBlock(title, finding),
       right: createPillBlock(VERDICT_LABELS[verdict], {
         verdict,
         variant: 'badge',
@@ -66,6 +72,19 @@ function createVerdictBlock({ title, verdict, finding, fix }) {
     }),
     fix && createTextBlock(fix, { color: 'primary', isBold: true }),
   ]);
+}
+
+/** Crop marks explain a wrong shape, so whoever exports the file is told of them. */
+function createEvenMarginBlocks(fit) {
+  const evenMargin = findEvenMargin(fit);
+  if (!evenMargin) {
+    return [];
+  }
+  const { title, detail } = fitAdviceStrings.evenMargin(
+    evenMargin,
+    fit.settings,
+  );
+  return [createRuleBlock(), createTitledBlock(title, detail)];
 }
 
 /**
@@ -120,6 +139,7 @@ export function createReportBlocks({
       createRuleBlock(),
       createVerdictBlock(row),
     ]),
+    ...createEvenMarginBlocks(fit),
     createRuleBlock(),
     createTextBlock(strings.reportFootnote, { color: 'textSecondary' }),
   ];

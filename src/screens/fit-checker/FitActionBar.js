@@ -73,5 +73,5 @@ export function FitActionBar({ fit, onChooseDesign, onShowSide }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
 });

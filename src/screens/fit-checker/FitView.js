@@ -16,6 +16,8 @@ import {
 import { fitCheckerStrings, SIDE_LABELS } from '../../strings/fit-checker';
 import { AdviceCard } from './AdviceCard';
 import { AttachmentCard } from './AttachmentCard';
+import { EdgeHintsCard } from './edge-hints/EdgeHintsCard';
+import { useEdgeHints } from './edge-hints/use-edge-hints';
 import { ExportGuideCard } from './ExportGuideCard';
 import { FitActionBar } from './FitActionBar';
 import { ImportProgress } from './ImportProgress';
@@ -36,6 +38,7 @@ export function FitView({ fit, sides, onChooseDesign, onShowSide }) {
   const visibleFit = isFileMissing
     ? { ...fit, design: null, result: null }
     : fit;
+  const edgeHints = useEdgeHints(visibleFit);
   const proofRef = useRef(null);
   const scrollRef = useRef(null);
 
@@ -50,7 +53,7 @@ export function FitView({ fit, sides, onChooseDesign, onShowSide }) {
       ref={proofRef}
       fit={visibleFit}
       size={size}
-      highlightRects={[]}
+      highlightRects={edgeHints.hints.map(hint => hint.rect)}
     >
       {isImporting && <ImportProgress />}
       {!isImporting && !visibleFit.design && (
@@ -96,6 +99,10 @@ export function FitView({ fit, sides, onChooseDesign, onShowSide }) {
             <>
               <VerdictsCard fit={fit} />
               <AdviceCard fit={fit} />
+              <EdgeHintsCard
+                edgeHints={edgeHints}
+                onSelect={hint => proofRef.current.zoomToRect(hint.rect)}
+              />
             </>
           ) : (
             <ExportGuideCard fit={fit} />

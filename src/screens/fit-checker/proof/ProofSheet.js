@@ -1,8 +1,8 @@
-import { Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { colors } from '../../../theme';
 
-// Both platforms decode an image at its layout size. The sheet is laid out this
+// A phone may decode an image at its layout size. The sheet is laid out this
 // large and scaled down, so that zooming in shows all of the preview's pixels.
 const LAYOUT_LONG_SIDE = 1024;
 
@@ -17,6 +17,10 @@ export function ProofSheet({ imageUrl, bleedRect, visibleRect, transform }) {
     width: rect.width * pointsPerMm,
     height: rect.height * pointsPerMm,
   });
+  const paperOffset = {
+    left: -visibleRect.x * pointsPerMm,
+    top: -visibleRect.y * pointsPerMm,
+  };
   const cameraStyle = useAnimatedStyle(() => {
     const { scale, x, y } = transform.get();
     return {
@@ -32,18 +36,16 @@ export function ProofSheet({ imageUrl, bleedRect, visibleRect, transform }) {
       style={[styles.sheet, getLayoutSize(visibleRect), cameraStyle]}
       testID="proof-sheet"
     >
-      {imageUrl && (
-        <Image
-          source={{ uri: imageUrl }}
-          resizeMode="cover"
-          style={{
-            ...getLayoutSize(bleedRect),
-            left: -visibleRect.x * pointsPerMm,
-            top: -visibleRect.y * pointsPerMm,
-          }}
-          testID="proof-image"
-        />
-      )}
+      <View style={[styles.paper, getLayoutSize(bleedRect), paperOffset]}>
+        {imageUrl && (
+          <Image
+            source={{ uri: imageUrl }}
+            resizeMode="cover"
+            style={getLayoutSize(bleedRect)}
+            testID="proof-image"
+          />
+        )}
+      </View>
     </Animated.View>
   );
 }
@@ -54,6 +56,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'none',
     transformOrigin: 'left top',
-    backgroundColor: colors.surface,
   },
+  paper: { backgroundColor: colors.surface },
 });
