@@ -10,6 +10,8 @@ const PAGE_MARGIN = 20;
 const INK_STRIP_HEIGHT = 6;
 const BLOCK_GAP = 6;
 const PIXELS_PER_POINT = 4;
+// Phones cannot display a taller image, so a longer page loses resolution instead.
+const MAX_HEIGHT_PX = 8192;
 
 function drawInkStrip(canvas) {
   const inks = Object.values(inkColors);
@@ -23,26 +25,31 @@ function drawInkStrip(canvas) {
   );
 }
 
-function drawPage(canvas, content) {
+function drawPage(canvas, content, scale) {
   canvas.clear(Skia.Color(colors.surface));
-  canvas.scale(PIXELS_PER_POINT, PIXELS_PER_POINT);
+  canvas.scale(scale, scale);
   drawInkStrip(canvas);
   drawLayout(canvas, content, PAGE_MARGIN, INK_STRIP_HEIGHT + PAGE_MARGIN);
 }
 
 function encodePage(content) {
-  const widthPx = PAGE_WIDTH * PIXELS_PER_POINT;
-  const heightPx =
-    (INK_STRIP_HEIGHT + content.height + 2 * PAGE_MARGIN) * PIXELS_PER_POINT;
+  const pageHeight = INK_STRIP_HEIGHT + content.height + 2 * PAGE_MARGIN;
+  const scale = Math.min(PIXELS_PER_POINT, MAX_HEIGHT_PX / pageHeight);
+  const widthPx = Math.round(PAGE_WIDTH * scale);
+  const heightPx = Math.round(pageHeight * scale);
   const surface = Skia.Surface.Make(widthPx, heightPx);
   if (!surface) {
     throw new Error(`Cannot allocate a ${widthPx} x ${heightPx} px surface`);
   }
   let image;
   try {
-    drawPage(surface.getCanvas(), content);
+    drawPage(surface.getCanvas(), content, scale);
     image = surface.makeImageSnapshot();
-    return { base64: image.encodeToBase64(ImageFormat.PNG), widthPx, heightPx };
+    const base64 = image.encodeToBase64(ImageFormat.PNG);
+    if (!base64) {
+      throw new Error(`Cannot encode a ${widthPx} x ${heightPx} px PNG`);
+    }
+    return { base64, widthPx, heightPx };
   } finally {
     image?.dispose();
     surface.dispose();

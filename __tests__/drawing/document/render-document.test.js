@@ -5,11 +5,11 @@ import {
   createRowBlock,
   createTextBlock,
   fillRect,
-} from '../../src/drawing/document/blocks';
-import { renderDocument } from '../../src/drawing/document/render-document';
-import { createServices } from '../../src/services/create-services';
-import { createFakeLibraries } from '../../test/fakes/libraries';
-import { decodeImageBytes } from '../../test/images';
+} from '../../../src/drawing/document/blocks';
+import { renderDocument } from '../../../src/drawing/document/render-document';
+import { createServices } from '../../../src/services/create-services';
+import { createFakeLibraries } from '../../../test/fakes/libraries';
+import { decodeImageBytes } from '../../../test/images';
 
 const { fonts } = createServices(createFakeLibraries());
 const WHITE = '255,255,255';
@@ -52,6 +52,13 @@ test('the page height follows the content and skips absent blocks', async () => 
   expect(await renderDocument(fonts, blocks)).toMatchObject({
     widthPx: 1440,
     heightPx: 800,
+  });
+});
+
+test('a very long page is scaled down to 8192 px', async () => {
+  expect(await renderDocument(fonts, [createRedBlock(8146)])).toMatchObject({
+    widthPx: 360,
+    heightPx: 8192,
   });
 });
 
@@ -109,6 +116,16 @@ test('the surface is disposed of when a block throws', async () => {
 
   await expect(renderDocument(fonts, [block])).rejects.toThrow('draw failed');
   expect(surface.dispose).toHaveBeenCalledTimes(1);
+});
+
+test('a failed font load is tried again for the next document', async () => {
+  const fontService = { loadFontFiles: jest.fn(fonts.loadFontFiles) };
+  fontService.loadFontFiles.mockRejectedValueOnce(new Error('read failed'));
+
+  await expect(renderDocument(fontService, [])).rejects.toThrow('read failed');
+  await expect(renderDocument(fontService, [])).resolves.toMatchObject({
+    widthPx: 1440,
+  });
 });
 
 test('font files are read once for any number of documents', async () => {
