@@ -17,6 +17,7 @@ export const settingsStrings = {
   demotionMessage:
     'Checked and ready jobs that this change affects will need a re-check.',
   demotionAction: 'Save anyway',
+  quotes: 'Quotes',
   yourData: 'Your data',
   about: 'About and privacy',
   aboutHint: 'No account, no tracking, no network',

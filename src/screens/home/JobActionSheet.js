@@ -13,7 +13,9 @@ import { showMessage } from '../../store/session-slice';
 import { commonStrings, joinDetails } from '../../strings/common';
 import { homeStrings } from '../../strings/home';
 import { jobStrings, PRODUCT_TYPE_LABELS } from '../../strings/job';
+import { quoteStrings } from '../../strings/quote';
 import { colors } from '../../theme';
+import { useHomeNavigation } from './use-home-navigation';
 
 function ActionRow({ icon, label, color = 'primary', onPress }) {
   return (
@@ -30,6 +32,12 @@ export function JobActionSheet({ job, onClose }) {
   const dispatch = useDispatch();
   const { confirmAction } = useDialog();
   const { isSample } = useSelector(selectPriceList);
+  const { showQuote } = useHomeNavigation();
+
+  function openQuote() {
+    onClose();
+    showQuote(job.id);
+  }
 
   function runAction(action, successMessage) {
     if (dispatch(action)) {
@@ -76,6 +84,11 @@ export function JobActionSheet({ job, onClose }) {
     >
       <SheetBody>
         <ListCard style={styles.group}>
+          <ActionRow
+            icon="share-variant-outline"
+            label={quoteStrings.share}
+            onPress={openQuote}
+          />
           <ActionRow
             icon="content-copy"
             label={commonStrings.duplicate}

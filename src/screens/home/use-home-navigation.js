@@ -1,7 +1,11 @@
 import { useMemo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
-import { openJob, openNewJob } from '../../store/job-editor-thunks';
+import {
+  openJob,
+  openNewJob,
+  openSavedJob,
+} from '../../store/job-editor-thunks';
 import { openPriceList } from '../../store/price-list-thunks';
 import { showMessage } from '../../store/session-slice';
 import { homeStrings } from '../../strings/home';
@@ -28,8 +32,9 @@ function createHomeNavigation(dispatch, navigation) {
   }
 
   const showJob = jobId => showJobScreen('Calculator', openJob(jobId));
+  const showQuote = jobId => showJobScreen('Quote', openSavedJob(jobId));
 
-  return { showPriceList, showNewJob, showJob };
+  return { showPriceList, showNewJob, showJob, showQuote };
 }
 
 export function useHomeNavigation() {

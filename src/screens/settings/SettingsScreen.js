@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import isEqual from 'fast-deep-equal';
 import { useDispatch, useSelector } from 'react-redux';
 import { BottomBar } from '../../components/BottomBar';
+import { BusinessDetailsRow } from '../../components/BusinessDetailsRow';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { FormContext, useForm } from '../../components/fields/use-form';
@@ -71,6 +72,10 @@ export function SettingsScreen() {
             onChange={changes => setFitChanges({ ...fitChanges, ...changes })}
           />
         </FormContext>
+        <Heading style={styles.heading}>{settingsStrings.quotes}</Heading>
+        <ListCard>
+          <BusinessDetailsRow />
+        </ListCard>
         <Heading style={styles.heading}>{settingsStrings.yourData}</Heading>
         <DataCard onDeleted={leaveScreen} />
       </ScrollBody>
