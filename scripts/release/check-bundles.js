@@ -30,8 +30,10 @@ function buildBundle(platform) {
 }
 
 function listModulePaths(bundlePath) {
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  return sources.map(source => relative('.', source));
+  const { sections } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  return sections
+    .flatMap(section => section.map.sources)
+    .map(source => relative('.', source));
 }
 
 function compileBytecode(bundlePath) {
