@@ -20,7 +20,9 @@ export function AboutScreen() {
             {commonStrings.appName}
           </Heading>
           <Text isCentered>{aboutStrings.version(version)}</Text>
-          <Caption isCentered>{aboutStrings.origin}</Caption>
+          <Caption isCentered style={styles.origin}>
+            {aboutStrings.origin}
+          </Caption>
         </View>
         {aboutStrings.sections.map(({ icon, title, text }) => (
           <Card key={title} style={styles.section}>
@@ -44,6 +46,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     marginBottom: spacing.sm,
   },
+  origin: { maxWidth: 240, alignSelf: 'center' },
   section: { gap: spacing.sm },
   title: { flexShrink: 1 },
 });
