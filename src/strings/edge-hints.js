@@ -1,4 +1,4 @@
-import { formatList } from './common';
+import { formatList, joinDetails } from './common';
 
 const EDGE_COUNT = 4;
 
@@ -12,8 +12,8 @@ const MESSAGES_BY_REASON = {
 };
 
 const FIXES_BY_KIND = {
-  'margin-content': 'Move it inside the safe line.',
-  'blank-bleed': 'Extend the artwork to the bleed line.',
+  'margin-content': 'Move inside the safe line',
+  'blank-bleed': 'Extend the artwork to the bleed line',
 };
 
 function formatEdges(edges) {
@@ -24,7 +24,7 @@ function formatEdges(edges) {
 }
 
 function describeUncertainEdges(edges) {
-  return `A photo or pattern reaches ${formatEdges(
+  return `A photo or fine detail reaches ${formatEdges(
     edges,
   )}. Check there by eye.`;
 }
@@ -41,7 +41,7 @@ export const edgeHintStrings = {
     ({
       checking: 'Checking the edges…',
       clear: 'No text or logos seen outside the safe line.',
-      found: 'Advice only. Tap to zoom in.',
+      found: 'Advice only. Tap to see each area.',
       'cannot-tell':
         MESSAGES_BY_REASON[reason] ?? describeUncertainEdges(uncertainEdges),
     }[status]),
@@ -50,9 +50,7 @@ export const edgeHintStrings = {
     'blank-bleed': edge => `Blank bleed on the ${edge} edge`,
   },
   hintDetail: (kind, areaCount) =>
-    areaCount === 1
-      ? FIXES_BY_KIND[kind]
-      : `${FIXES_BY_KIND[kind]} ${areaCount} areas: tap for each.`,
+    joinDetails(areaCount > 1 && `${areaCount} areas`, FIXES_BY_KIND[kind]),
   uncertainTitle: 'Cannot tell everywhere',
   uncertainDetail: describeUncertainEdges,
 };

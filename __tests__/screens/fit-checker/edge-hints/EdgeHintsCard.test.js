@@ -75,3 +75,15 @@ it('cycles through the hints of one edge, a tap at a time', async () => {
     10, 70, 10,
   ]);
 });
+
+it('selects only the start of a hint that spans a whole edge', async () => {
+  const rect = { x: 3, y: 0, width: 148, height: 3 };
+  const onSelect = await renderCard({
+    status: 'found',
+    hints: [{ kind: 'blank-bleed', edge: 'top', rect }],
+  });
+
+  await pressButton(/^Blank bleed on the top edge/);
+
+  expect(onSelect.mock.lastCall[0].rect).toEqual({ ...rect, width: 24 });
+});

@@ -7,11 +7,22 @@ import { ListRow } from '../../../components/ListRow';
 import { edgeHintStrings as strings } from '../../../strings/edge-hints';
 import { colors } from '../../../theme';
 
+const MAX_ZOOM_ASPECT_RATIO = 8;
+
 const BADGES_BY_STATUS = {
   clear: { tone: 'info', icon: 'check' },
   found: { tone: 'warn', icon: 'eye-outline' },
   'cannot-tell': { tone: 'neutral', icon: 'help-circle-outline' },
 };
+
+// Zooming to the whole of a long edge would magnify nothing.
+function limitRectLength(rect) {
+  return {
+    ...rect,
+    width: Math.min(rect.width, rect.height * MAX_ZOOM_ASPECT_RATIO),
+    height: Math.min(rect.height, rect.width * MAX_ZOOM_ASPECT_RATIO),
+  };
+}
 
 function groupHints(hints) {
   const hintsByKey = {};
@@ -28,7 +39,8 @@ function HintRow({ hints, onSelect }) {
   const { kind, edge } = hints[0];
 
   function selectNextHint() {
-    onSelect(hints[pressCount % hints.length]);
+    const hint = hints[pressCount % hints.length];
+    onSelect({ ...hint, rect: limitRectLength(hint.rect) });
     setPressCount(pressCount + 1);
   }
 
@@ -44,7 +56,10 @@ function HintRow({ hints, onSelect }) {
   );
 }
 
-/** Shows the result of useEdgeHints. `onSelect` receives the hint that is tapped. */
+/**
+ * Shows the result of useEdgeHints. `onSelect` receives the hint that is tapped,
+ * with its `rect` cut down to the part to zoom to.
+ */
 export function EdgeHintsCard({ edgeHints, onSelect }) {
   const { status, hints, uncertainEdges } = edgeHints;
   if (status === 'none') {
