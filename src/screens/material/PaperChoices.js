@@ -16,11 +16,14 @@ const RING_WIDTH = 2;
 export function PaperTile({ paper, isSelected, onPress }) {
   const { fontScale } = useWindowDimensions();
   const { differenceText } = useAlternativePrice({ paperId: paper.id });
+  const priceText = isSelected ? commonStrings.selected : differenceText;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      accessibilityHint={optionStrings.paper(paper)}
+      aria-label={[paper.label, optionStrings.paper(paper), priceText].join(
+        ', ',
+      )}
       onPress={onPress}
       style={styles.tile}
     >
@@ -36,9 +39,7 @@ export function PaperTile({ paper, isSelected, onPress }) {
       >
         {paper.label}
       </Caption>
-      <Caption style={styles.text}>
-        {isSelected ? commonStrings.selected : differenceText}
-      </Caption>
+      <Caption style={styles.text}>{priceText}</Caption>
     </Touchable>
   );
 }
