@@ -7,6 +7,7 @@ import {
   pressRadio,
 } from '../../../test/actions';
 import { buildDesign, buildJobData } from '../../../test/builders';
+import { chooseImage } from '../../../test/fit-checker';
 import { createImageBytes } from '../../../test/images';
 import { launchApp, openJobRow } from '../../../test/render-app';
 import {
@@ -46,12 +47,16 @@ async function renderAndSpyOnReads() {
   return jest.spyOn(libraries.skiaData, 'fromURI');
 }
 
-test('a job without a design offers to choose one', async () => {
-  await renderInkScreen(createLibraries({ designId: null }));
+test('a design attached from the empty state is estimated on return', async () => {
+  const libraries = createLibraries({ designId: null });
+  await renderInkScreen(libraries);
 
-  expect(
-    screen.getByRole('button', { name: 'Choose design' }),
-  ).toBeOnTheScreen();
+  await pressButton('Choose design');
+  await chooseImage(libraries, FILE_SIZE);
+  await pressButton('Attach to job');
+  await pressButton('Back');
+
+  expect(screen.getByText(/^About \d+% coverage$/)).toBeOnTheScreen();
 });
 
 test('the estimate shows each ink and the coverage', async () => {
