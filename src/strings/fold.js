@@ -22,6 +22,12 @@ export const PANEL_LABELS = {
   inside: 'Inner panel',
 };
 
+export const HORIZONTAL_PANEL_LABELS = {
+  ...PANEL_LABELS,
+  frontLeft: 'Front, top',
+  frontRight: 'Front, bottom',
+};
+
 /** Rounds a computed length to what is worth showing. Inches round when formatted. */
 function roundLength(lengthMm, units, decimalCount = 2) {
   return units === 'mm' ? Number(lengthMm.toFixed(decimalCount)) : lengthMm;
@@ -44,9 +50,9 @@ const ADVICE_BY_CODE = {
   'needs-creasing': limit =>
     `Paper above ${limit} gsm cracks on the fold unless it is creased first. Ask your printer to crease it.`,
   'too-many-pages': limit =>
-    `Above ${limit} pages a stapled booklet springs open. Perfect binding suits this many.`,
+    `Above ${limit} pages a stapled booklet springs open. Perfect binding suits a thick book.`,
   'too-few-pages': limit =>
-    `Below ${limit} pages the spine is too thin to glue well. Saddle stitch suits this few.`,
+    `Below ${limit} pages the spine is too thin to glue well. Saddle stitch suits a thin booklet.`,
 };
 
 export const foldStrings = {
@@ -69,7 +75,7 @@ export const foldStrings = {
   style: 'Fold or binding',
   pages: 'Pages',
   pageCount: 'Page count',
-  pageCountHint: 'Count every page, the four of the cover included.',
+  pageCountHint: 'Include the cover’s four pages.',
   fewerPages: 'Fewer pages',
   morePages: 'More pages',
   describePageCountProblem: problem =>

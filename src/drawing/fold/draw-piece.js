@@ -17,7 +17,7 @@ import {
 const GROUND_RADIUS = 1.4;
 const WALL_GAP = 0.02;
 // Anti-aliased neighbours overlap by this many points, or a seam shows.
-const STRIP_OVERLAP = 0.6;
+const STRIP_OVERLAP = 0.8;
 const CUT_EDGE_WIDTH = 0.7;
 const LINE_COLOR = 'rgba(0, 0, 0, 0.16)';
 const LEAF_LINE_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
@@ -67,8 +67,9 @@ function drawStrip(frame, strip, { textures, tint, gloss }) {
   const textureEnd = interpolatePoint(start, end, (1 - startOffset) / span);
   const from = projectPoint(camera, start, -halfLength);
   const to = projectPoint(camera, end, -halfLength);
-  const edgeLength = Math.hypot(to.x - from.x, to.y - from.y);
-  const overlap = span * Math.min(1, STRIP_OVERLAP / edgeLength);
+  const projectedWidth =
+    (strip.right - strip.left) * camera.eyeZ * camera.scale;
+  const overlap = span * Math.min(1, STRIP_OVERLAP / projectedWidth);
   const uniforms = shadowUniforms.concat(
     [camera.eyeY, camera.eyeZ],
     tint,

@@ -22,9 +22,10 @@ const HILL_PATHS = [
   'M0 .8Q.3 .96 .58 .78T1 .78V1H0z',
 ];
 
-/** Runs `draw(size)` with the canvas scaled to the layout units of `rect`. */
+/** Fills `rect` white and runs `draw(size)` with the canvas scaled to its layout units. */
 function drawInPageUnits(canvas, rect, draw) {
   const scale = Math.min(rect.width, rect.height) / SHORT_SIDE;
+  fillRect(canvas, rect, 'white');
   canvas.save();
   canvas.translate(rect.x, rect.y);
   canvas.scale(scale, scale);

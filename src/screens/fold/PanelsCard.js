@@ -5,7 +5,11 @@ import {
   getFoldPanels,
   hasHorizontalCreases,
 } from '../../domain/folding/fold-panels';
-import { foldStrings, PANEL_LABELS } from '../../strings/fold';
+import {
+  foldStrings,
+  HORIZONTAL_PANEL_LABELS,
+  PANEL_LABELS,
+} from '../../strings/fold';
 import { colors, metrics, spacing } from '../../theme';
 
 const LABEL_PROPS = {
@@ -15,6 +19,7 @@ const LABEL_PROPS = {
 
 function Panel({ panel, isHorizontal, units }) {
   const { role, pageNumber, lengthMm } = panel;
+  const labels = isHorizontal ? HORIZONTAL_PANEL_LABELS : PANEL_LABELS;
   return (
     <View
       accessible
@@ -27,7 +32,7 @@ function Panel({ panel, isHorizontal, units }) {
     >
       <Caption {...LABEL_PROPS}>{foldStrings.pageNumber(pageNumber)}</Caption>
       <Text variant="caption" color="primary" isBold {...LABEL_PROPS}>
-        {PANEL_LABELS[role]}
+        {labels[role]}
       </Text>
       <Text variant="caption" {...LABEL_PROPS}>
         {foldStrings.panelLength(lengthMm, units)}
