@@ -1,3 +1,4 @@
+import fallbackFontUrl from '@fontsource/unifont/files/unifont-latin-400-normal.woff2?url';
 import { Skia } from '@shopify/react-native-skia';
 import boldFontUrl from '../../fonts/Arimo-Bold.ttf?url';
 import regularFontUrl from '../../fonts/Arimo-Regular.ttf?url';
@@ -24,7 +25,12 @@ export async function createBrowserLibraries() {
   return {
     createMMKV,
     fileSystem: createFakeFileSystem(fileEntries),
-    fontUrls: { [fonts.regular]: regularFontUrl, [fonts.bold]: boldFontUrl },
+    fontUrls: {
+      [fonts.regular]: regularFontUrl,
+      [fonts.bold]: boldFontUrl,
+      // Stands for a phone's system fonts, which CanvasKit does not have.
+      Unifont: fallbackFontUrl,
+    },
     getFileUrl: path => fileEntries.getUrl(path),
     getImageSize,
     imageResizer: createImageResizer(fileEntries),

@@ -4,9 +4,16 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors, spacing } from '../theme';
 import { AboutScreen } from './about/AboutScreen';
+import { BusinessDetailsScreen } from './business-details/BusinessDetailsScreen';
 import { CalculatorScreen } from './calculator/CalculatorScreen';
+import { CompareScreen } from './compare/CompareScreen';
+import { FitCheckerScreen } from './fit-checker/FitCheckerScreen';
+import { FoldScreen } from './fold/FoldScreen';
 import { HomeScreen } from './home/HomeScreen';
+import { InkScreen } from './ink/InkScreen';
+import { MaterialScreen } from './material/MaterialScreen';
 import { PriceListScreen } from './price-list/PriceListScreen';
+import { QuoteScreen } from './quote/QuoteScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { TurnaroundScreen } from './turnaround/TurnaroundScreen';
 
@@ -27,8 +34,18 @@ export function Navigator() {
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="PriceList" component={PriceListScreen} />
         <Stack.Screen name="Calculator" component={CalculatorScreen} />
+        <Stack.Screen name="Material" component={MaterialScreen} />
+        <Stack.Screen name="Ink" component={InkScreen} />
+        <Stack.Screen name="Fold" component={FoldScreen} />
         <Stack.Screen name="Turnaround" component={TurnaroundScreen} />
+        <Stack.Screen name="FitChecker" component={FitCheckerScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen name="Quote" component={QuoteScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen
+          name="BusinessDetails"
+          component={BusinessDetailsScreen}
+        />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { candidatesReducer } from './candidates-slice';
+import { compareReducer } from './compare-slice';
 import { dataReducer } from './data-slice';
 import { jobEditorReducer } from './job-editor-slice';
 import { loadData, refreshToday } from './lifecycle-thunks';
@@ -11,6 +12,7 @@ export function createStore(services) {
   const store = configureStore({
     reducer: {
       candidates: candidatesReducer,
+      compare: compareReducer,
       data: dataReducer,
       jobEditor: jobEditorReducer,
       priceListEditor: priceListEditorReducer,

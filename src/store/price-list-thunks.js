@@ -3,11 +3,7 @@ import { addJobChanges } from '../domain/jobs/reconcile-data';
 import { createSamplePriceList } from '../domain/price-list/sample-price-list';
 import { PRESET_LABELS } from '../strings/presets';
 import { commitChanges } from './commit-data';
-import {
-  selectData,
-  selectPriceList,
-  selectUnsavedPriceList,
-} from './data-slice';
+import { selectData, selectUnsavedPriceList } from './data-slice';
 import { createId, createTimestamp } from './identifiers';
 import {
   selectPriceListEdit,
@@ -42,7 +38,7 @@ export const loadSamplePrices = sampleRegion => (dispatch, getState) => {
     labels: PRESET_LABELS,
     createId,
   });
-  const priceList = { ...selectPriceList(getState()), ...sample };
+  const priceList = { ...selectWorkingPriceList(getState()), ...sample };
   dispatch(setPriceListEdit({ priceList, sampleRegion }));
 };
 

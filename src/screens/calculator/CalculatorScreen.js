@@ -12,10 +12,14 @@ import {
 } from '../../store/working-job-selectors';
 import { calculatorStrings } from '../../strings/calculator';
 import { commonStrings } from '../../strings/common';
+import { quoteStrings } from '../../strings/quote';
 import { BreakdownCard } from './BreakdownCard';
+import { CompareCard } from './CompareCard';
 import { FinishesCard } from './FinishesCard';
 import { JobCard } from './JobCard';
 import { JobNotices } from './JobNotices';
+import { NonShrinkingColumn } from './NonShrinkingColumn';
+import { QuantitySavingNotice } from './QuantitySavingNotice';
 import { SlidersCard } from './SlidersCard';
 import { ToolsCard } from './ToolsCard';
 
@@ -46,16 +50,27 @@ export function CalculatorScreen({ navigation }) {
     onLeave: () => dispatch(discardJobEdits()),
   });
 
+  const quoteAction = {
+    icon: 'share-variant-outline',
+    label: quoteStrings.title,
+    onPress: () => showScreen('Quote'),
+    testID: 'quote-button',
+  };
+
   return (
-    <Screen title={calculatorStrings.title}>
+    <Screen title={calculatorStrings.title} actions={[quoteAction]}>
       <FormContext value={form.registerInvalidField}>
         <ScrollBody testID="calculator-scroll">
           <JobNotices />
-          <JobCard />
+          <JobCard validateFields={form.validateFields} />
           <SlidersCard />
-          <ToolsCard onShowScreen={showScreen} />
-          <FinishesCard />
-          <BreakdownCard />
+          <NonShrinkingColumn>
+            <QuantitySavingNotice />
+            <ToolsCard onShowScreen={showScreen} />
+            <FinishesCard />
+            <BreakdownCard />
+            <CompareCard onPress={() => showScreen('Compare')} />
+          </NonShrinkingColumn>
         </ScrollBody>
       </FormContext>
       <PriceBar>

@@ -1,18 +1,11 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
+import { useSelector } from 'react-redux';
 import { Card, Divider } from '../../components/Card';
-import { useAlternativePrice } from '../../components/hooks/use-alternative-price';
-import { ToggleRow } from '../../components/ListRow';
-import { ListSheet } from '../../components/overlays/ListSheet';
+import { FinishListButton, FinishRow } from '../../components/FinishList';
 import { Heading } from '../../components/Text';
-import { toggleFinish } from '../../domain/jobs/job';
 import { selectPriceList } from '../../store/data-slice';
-import { editJob } from '../../store/job-editor-thunks';
 import { selectWorkingJob } from '../../store/working-job-selectors';
 import { calculatorStrings } from '../../strings/calculator';
-import { optionStrings } from '../../strings/options';
 import { spacing } from '../../theme';
 
 // Each visible row is repriced on every slider step, so a long list moves to a sheet.
@@ -20,28 +13,9 @@ const MAX_LISTED_FINISH_COUNT = 6;
 
 const selectFinishIds = state => selectWorkingJob(state).finishIds;
 
-function FinishRow({ finish }) {
-  const dispatch = useDispatch();
-  const priceList = useSelector(selectPriceList);
-  const finishIds = useSelector(selectFinishIds);
-  const changes = { finishIds: toggleFinish(finishIds, finish, priceList) };
-  const { differenceText } = useAlternativePrice(changes);
-  const isOn = finishIds.includes(finish.id);
-  return (
-    <ToggleRow
-      title={finish.label}
-      detail={optionStrings.finishRate(finish, priceList.currency)}
-      value={isOn ? '' : differenceText}
-      isOn={isOn}
-      onToggle={() => dispatch(editJob(changes))}
-    />
-  );
-}
-
 export function FinishesCard() {
   const { finishes } = useSelector(selectPriceList);
   const finishIds = useSelector(selectFinishIds);
-  const [isListOpen, setListOpen] = useState(false);
   if (finishes.length === 0) {
     return null;
   }
@@ -59,20 +33,7 @@ export function FinishesCard() {
         </View>
       ))}
       {finishes.length > MAX_LISTED_FINISH_COUNT && (
-        <Button
-          variant="link"
-          label={calculatorStrings.showAllFinishes(finishes.length)}
-          onPress={() => setListOpen(true)}
-        />
-      )}
-      {isListOpen && (
-        <ListSheet
-          title={calculatorStrings.finishes}
-          items={finishes}
-          getSearchText={finish => finish.label}
-          renderRow={finish => <FinishRow key={finish.id} finish={finish} />}
-          onClose={() => setListOpen(false)}
-        />
+        <FinishListButton finishes={finishes} />
       )}
     </Card>
   );

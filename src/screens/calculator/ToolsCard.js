@@ -5,10 +5,14 @@ import { Icon } from '../../components/Icon';
 import { Caption, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, spacing } from '../../theme';
+import { fitCheckerTool } from '../fit-checker/fit-checker-tool';
+import { foldTool } from '../fold/fold-tool';
+import { inkTool } from '../ink/ink-tool';
+import { materialTool } from '../material/material-tool';
 import { turnaroundTool } from '../turnaround/turnaround-tool';
 
 // Each tool is `{ screenName, icon, label, selectSummary }`.
-const TOOLS = [turnaroundTool];
+const TOOLS = [materialTool, inkTool, foldTool, turnaroundTool, fitCheckerTool];
 
 const MIN_TOOL_WIDTH = 68;
 
