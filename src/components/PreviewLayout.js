@@ -5,6 +5,7 @@ import { colors, metrics } from '../theme';
 
 const PREVIEW_HEIGHT_FRACTION = 0.42;
 const MIN_CONTROLS_WIDTH = 380;
+const MIN_CONTROLS_HEIGHT = 120;
 
 function Backdrop() {
   return (
@@ -51,7 +52,7 @@ export function PreviewLayout({ renderPreview, children }) {
           previewSize ?? { width: windowSize.width, height: phoneHeight },
         )}
       </View>
-      <View style={isWide ? styles.wideControls : styles.layout}>
+      <View style={isWide ? styles.wideControls : styles.controls}>
         {children}
       </View>
     </View>
@@ -61,7 +62,13 @@ export function PreviewLayout({ renderPreview, children }) {
 const styles = StyleSheet.create({
   layout: { flex: 1 },
   wideLayout: { flexDirection: 'row' },
-  preview: { overflow: 'hidden', backgroundColor: colors.backdropDark },
+  // The preview shrinks when the keyboard would leave no room for a field.
+  preview: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.backdropDark,
+  },
+  controls: { flex: 1, minHeight: MIN_CONTROLS_HEIGHT },
   widePreview: { flex: 1 },
   wideControls: { width: '40%', minWidth: MIN_CONTROLS_WIDTH },
 });
