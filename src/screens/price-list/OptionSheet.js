@@ -126,7 +126,7 @@ export function OptionSheet({ group, option, onClose }) {
       onClose={confirmClose}
     >
       <SheetBody key={values.id}>
-        {!option && (
+        {!option && !isInk && (
           <PresetChips
             group={group}
             selectedKey={presetKey}
