@@ -73,7 +73,7 @@ export const FoldPreview = memo(function PiecePreview({
         testID="fold-preview"
       >
         {material && (
-          <Canvas style={StyleSheet.absoluteFill}>
+          <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
             <FoldScene
               model={model}
               material={material}

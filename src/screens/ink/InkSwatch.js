@@ -17,7 +17,7 @@ export function InkSwatch({ cellSize, style }) {
       aria-label={inkStrings.describeSwatch(inkTier.coveragePct, paper)}
       style={[styles.swatch, { backgroundColor: paper.tint }, style]}
     >
-      <Canvas style={styles.canvas}>
+      <Canvas colorSpace="srgb" style={styles.canvas}>
         <HalftoneScene
           paper={paper}
           coveragePct={inkTier.coveragePct}
