@@ -196,7 +196,7 @@ describe('budget and day', () => {
 
   it('keeps both when Compare is reopened', async () => {
     await renderCompare();
-    await typeText('Budget', '1,500');
+    await typeText('Budget', '1500');
     await selectDeadline(/^Monday 18 January/);
     await pressButton('Done');
 

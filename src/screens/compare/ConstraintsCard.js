@@ -7,7 +7,6 @@ import { SelectField } from '../../components/fields/SelectField';
 import { Fill, Row } from '../../components/Row';
 import { Caption } from '../../components/Text';
 import { formatShortDate } from '../../domain/format/format-date';
-import { parseBudget } from '../../domain/pricing/parse-budget';
 import { editConstraints, selectConstraints } from '../../store/compare-slice';
 import { selectCurrency } from '../../store/data-slice';
 import { compareStrings } from '../../strings/compare';
@@ -43,7 +42,7 @@ export function ConstraintsCard() {
             label={compareStrings.budget}
             placeholder={compareStrings.noBudget}
             currency={currency}
-            parse={text => parseBudget(text, currency)}
+            isOptional
             value={budget}
             onChange={value => dispatch(editConstraints({ budget: value }))}
             testID="budget-field"
