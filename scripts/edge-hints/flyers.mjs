@@ -9,14 +9,14 @@ const {
   getBleedSize,
   getPixelSize,
   getProofGeometry,
+  PREVIEW_SIDE_PX,
 } = await importAppModules([
   'src/domain/preflight/check-fit.js',
   'src/domain/preflight/image-file.js',
   'src/domain/preflight/proof-geometry.js',
   'src/domain/settings.js',
+  'src/storage/design-files.js',
 ]);
-
-const PREVIEW_SIDE_PX = 2048;
 
 export const TRIM_SIZES = {
   'Business card': { widthMm: 85, heightMm: 55 },

@@ -4,13 +4,11 @@ import { skiaExports } from '../support/skia.mjs';
 
 const { AlphaType, ColorType, FilterMode, ImageFormat, MipmapMode, Skia } =
   skiaExports;
-const { fitPixelSize } = await importAppModules([
+const { fitPixelSize, JPEG_QUALITY, PREVIEW_SIDE_PX } = await importAppModules([
   'src/domain/preflight/image-file.js',
+  'src/services/image-service.js',
+  'src/storage/design-files.js',
 ]);
-
-// The values that the app passes to the phone's resizer.
-const PREVIEW_SIDE_PX = 2048;
-const JPEG_QUALITY = 92;
 
 /** Draws `image` at `size` over `backgroundColor`, and disposes of `image`. */
 function redrawImage(image, size, backgroundColor) {

@@ -1,9 +1,8 @@
-const JPEG_QUALITY = 92;
+export const JPEG_QUALITY = 92;
 const ROTATION_DEGREES = 0;
 const DEFAULT_OUTPUT_PATH = null;
 const KEEPS_METADATA = false;
-// The default mode, 'contain', rounds the short side of a 20,000 x 4 px image to
-// 0 px, and Android's resizer does not catch the exception that follows.
+// The default mode, 'contain', rounds the short side of a 20,000 x 4 px image to 0 px.
 const RESIZE_OPTIONS = { mode: 'stretch' };
 
 /** Adapter over Image.getSize, the image resizer and Skia's file loader. */

@@ -8,7 +8,7 @@ import {
 
 // Each design has the directory designs/<id> under the documents directory.
 const DESIGNS_DIRECTORY = 'designs';
-const PREVIEW_SIDE_PX = 2048;
+export const PREVIEW_SIDE_PX = 2048;
 const THUMBNAIL_SIDE_PX = 320;
 const EXTENSIONS_BY_FORMAT = { png: 'png', jpeg: 'jpg' };
 
