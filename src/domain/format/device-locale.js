@@ -1,13 +1,22 @@
 const DIGIT_RUN = /\p{Nd}+/u;
 
-const [, groupSeparator, decimalSeparator] = new Intl.NumberFormat()
-  .format(12345.6)
-  // Numbers are shown in Latin digits, so Arabic separators become Latin too.
-  .replace('٬', ',')
-  .replace('٫', '.')
-  .split(DIGIT_RUN);
+/** Returns the first separator in the device's format of `number`, or ''. */
+function getSeparator(number) {
+  return (
+    new Intl.NumberFormat()
+      .format(number)
+      // Numbers are shown in Latin digits, so Arabic separators become Latin too.
+      .replace('٬', ',')
+      .replace('٫', '.')
+      .split(DIGIT_RUN)[1]
+  );
+}
 
-export const DEVICE_SEPARATORS = { groupSeparator, decimalSeparator };
+// Each comes from its own number, because some locales do not group digits.
+export const DEVICE_SEPARATORS = {
+  groupSeparator: getSeparator(1000000),
+  decimalSeparator: getSeparator(1.5),
+};
 
 const affixesByCurrency = new Map();
 
