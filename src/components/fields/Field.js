@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.fail },
   inlineRow: { flexWrap: 'wrap' },
-  inlineLabel: { flexGrow: 1, flexShrink: 1 },
+  inlineLabel: { flexGrow: 1, maxWidth: '100%' },
 });

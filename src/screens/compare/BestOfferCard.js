@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
   infeasible: { backgroundColor: colors.warnFill },
   heading: { gap: spacing.sm },
   offer: { flexWrap: 'wrap', gap: spacing.sm },
-  summary: { flexGrow: 1, flexShrink: 1 },
+  summary: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -53,7 +53,7 @@ export function InkBars({ estimate }) {
 const styles = StyleSheet.create({
   bars: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     alignSelf: 'stretch',
     justifyContent: 'space-around',
     gap: spacing.xs,

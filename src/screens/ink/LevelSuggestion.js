@@ -52,5 +52,5 @@ export function LevelSuggestion({ coveragePct }) {
 
 const styles = StyleSheet.create({
   summary: { flexWrap: 'wrap', gap: spacing.sm },
-  coverage: { flexGrow: 1, flexShrink: 1 },
+  coverage: { flexGrow: 1, maxWidth: '100%' },
 });
