@@ -1,4 +1,5 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
+import { renderImage } from '../src/drawing/raster-surface';
 
 /** Encodes an image that `draw(canvas)` paints over `color`. `format` is 'PNG' or 'JPEG'. */
 export function createImageBytes({
@@ -8,14 +9,12 @@ export function createImageBytes({
   format = 'PNG',
   draw,
 }) {
-  const surface = Skia.Surface.Make(widthPx, heightPx);
-  const canvas = surface.getCanvas();
-  canvas.clear(Skia.Color(color));
-  draw?.(canvas);
-  const image = surface.makeImageSnapshot();
+  const image = renderImage({ widthPx, heightPx }, canvas => {
+    canvas.clear(Skia.Color(color));
+    draw?.(canvas);
+  });
   const bytes = image.encodeToBytes(ImageFormat[format], 90);
   image.dispose();
-  surface.dispose();
   return bytes;
 }
 

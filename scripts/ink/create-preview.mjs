@@ -4,21 +4,21 @@ import { skiaExports } from '../support/skia.mjs';
 
 const { AlphaType, ColorType, FilterMode, ImageFormat, MipmapMode, Skia } =
   skiaExports;
-const { fitPixelSize, JPEG_QUALITY, PREVIEW_SIDE_PX } = await importAppModules([
-  'src/domain/preflight/image-file.js',
-  'src/services/image-service.js',
-  'src/storage/design-files.js',
-]);
+const { fitPixelSize, JPEG_QUALITY, PREVIEW_SIDE_PX, renderImage } =
+  await importAppModules([
+    'src/domain/preflight/image-file.js',
+    'src/drawing/raster-surface.js',
+    'src/services/image-service.js',
+    'src/storage/design-files.js',
+  ]);
 
 /** Draws `image` at `size` over `backgroundColor`, and disposes of `image`. */
 function redrawImage(image, size, backgroundColor) {
-  const surface = Skia.Surface.Make(size.widthPx, size.heightPx);
-  const canvas = surface.getCanvas();
-  canvas.clear(Skia.Color(backgroundColor));
-  canvas.scale(size.widthPx / image.width(), size.heightPx / image.height());
-  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
-  const snapshot = surface.makeImageSnapshot();
-  surface.dispose();
+  const snapshot = renderImage(size, canvas => {
+    canvas.clear(Skia.Color(backgroundColor));
+    canvas.scale(size.widthPx / image.width(), size.heightPx / image.height());
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
+  });
   image.dispose();
   return snapshot;
 }

@@ -10,3 +10,18 @@ export async function decodeStoredImage(imageService, uri) {
     return null;
   }
 }
+
+/**
+ * Resolves to the result of `analyzeImage(image)` for the image at `uri`, or to
+ * null if that cannot be decoded or Skia has no memory for the analysis.
+ */
+export async function analyzeStoredImage(imageService, uri, analyzeImage) {
+  const image = await decodeStoredImage(imageService, uri);
+  try {
+    return image && (await analyzeImage(image));
+  } catch {
+    return null;
+  } finally {
+    image?.dispose();
+  }
+}

@@ -1,4 +1,5 @@
-import { ClipOp, PaintStyle, Skia } from '@shopify/react-native-skia';
+import { ClipOp, Skia } from '@shopify/react-native-skia';
+import { createPaint, createStrokePaint } from '../create-paint';
 import { renderSheetImage } from './render-sheet-image';
 
 const LONG_SIDE_PX = 1536;
@@ -62,12 +63,6 @@ const LETTERING = {
   textLines: 'M0 98h168v5H0zM0 112h112v5H0z',
 };
 
-function createPaint(color) {
-  const paint = Skia.Paint();
-  paint.setColor(Skia.Color(color));
-  return paint;
-}
-
 function drawShape(canvas, svgPath, paint) {
   canvas.drawPath(Skia.Path.MakeFromSVGString(svgPath), paint);
 }
@@ -122,9 +117,7 @@ function drawTitle(canvas, { x, width, height }) {
   canvas.translate(x + width / 2, height / 2);
   canvas.scale(scale, scale);
   canvas.translate(-LETTERING.width / 2, -LETTERING.height / 2);
-  const stroke = createPaint(NAVY);
-  stroke.setStyle(PaintStyle.Stroke);
-  stroke.setStrokeWidth(LETTERING.strokeWidth);
+  const stroke = createStrokePaint(NAVY, LETTERING.strokeWidth);
   drawShape(canvas, LETTERING.word, stroke);
   drawShape(canvas, LETTERING.fullStop, createPaint(CORAL));
   drawShape(canvas, LETTERING.textLines, createPaint(TEAL));

@@ -2,8 +2,8 @@
 // `({ width, createParagraph }) => ({ height, draw(canvas) })`, that draws from its
 // own top-left corner, in points. A text style is `{ variant, color, isBold, align }`,
 // where `variant` and `color` are keys of the theme's `typography` and `colors`.
-import { Skia } from '@shopify/react-native-skia';
 import { colors, spacing } from '../../theme';
+import { createPaint } from '../create-paint';
 
 // The share of a row's width that its label keeps when the value is long.
 const MIN_LABEL_WIDTH_RATIO = 0.4;
@@ -11,8 +11,7 @@ const RULE_THICKNESS = 1;
 
 /** Fills `rect`, an `{ x, y, width, height }`, with the CSS `color`. */
 export function fillRect(canvas, rect, color) {
-  const paint = Skia.Paint();
-  paint.setColor(Skia.Color(color));
+  const paint = createPaint(color);
   canvas.drawRect(rect, paint);
   paint.dispose();
 }

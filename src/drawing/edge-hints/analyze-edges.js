@@ -8,6 +8,7 @@ import {
 import { CHANNEL_COUNT } from '../../domain/edge-hints/contrast';
 import { findEdgeHints } from '../../domain/edge-hints/find-edge-hints';
 import { getRasterLayout } from '../../domain/edge-hints/raster-layout';
+import { createSurface } from '../raster-surface';
 
 const ROWS_PER_STEP = 16;
 
@@ -31,10 +32,7 @@ function drawRows(canvas, image, { widthPx, heightPx, imageSize }, firstRow) {
 /** Generator. Returns the RGBA pixels of `image` placed in a raster `layout`. */
 function* readRasterPixels(image, layout) {
   const { widthPx, heightPx } = layout;
-  const surface = Skia.Surface.Make(widthPx, ROWS_PER_STEP);
-  if (!surface) {
-    throw new Error(`Cannot create a surface with widthPx ${widthPx}`);
-  }
+  const surface = createSurface(widthPx, ROWS_PER_STEP);
   try {
     const canvas = surface.getCanvas();
     const pixels = new Uint8Array(widthPx * heightPx * CHANNEL_COUNT);

@@ -1,7 +1,8 @@
-import { PaintStyle, Skia } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 import { getPosedSection } from '../../domain/folding/piece-model';
 import { interpolatePoint } from '../../domain/folding/section-geometry';
 import { getVisibleStrips } from '../../domain/folding/visible-strips';
+import { createPaint, createStrokePaint } from '../create-paint';
 import {
   createCamera,
   getPlaneMatrix,
@@ -131,13 +132,9 @@ function drawBlockHead(frame, [cover, page]) {
 
 function createPaints(edgeColor) {
   'worklet';
-  const edgePaint = Skia.Paint();
-  edgePaint.setColor(Skia.Color(edgeColor));
+  const edgePaint = createPaint(edgeColor);
   edgePaint.setStrokeWidth(CUT_EDGE_WIDTH);
-  const linePaint = Skia.Paint();
-  linePaint.setColor(Skia.Color(LINE_COLOR));
-  linePaint.setStyle(PaintStyle.Stroke);
-  linePaint.setStrokeWidth(CUT_EDGE_WIDTH / 2);
+  const linePaint = createStrokePaint(LINE_COLOR, CUT_EDGE_WIDTH / 2);
   return { planePaint: Skia.Paint(), edgePaint, linePaint };
 }
 

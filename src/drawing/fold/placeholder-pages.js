@@ -1,4 +1,5 @@
 import { ClipOp, Skia } from '@shopify/react-native-skia';
+import { createPaint } from '../create-paint';
 import { fillRect } from '../document/blocks';
 
 // Pages are laid out in units of which the shorter side has this many.
@@ -35,11 +36,10 @@ function drawInPageUnits(canvas, rect, draw) {
 
 function drawIllustration(canvas, rect, [skyColor, sunColor, ...hillColors]) {
   const { x, y, width, height } = rect;
-  const paint = Skia.Paint();
+  const paint = createPaint(sunColor);
   canvas.save();
   canvas.clipRect(rect, ClipOp.Intersect, false);
   fillRect(canvas, rect, skyColor);
-  paint.setColor(Skia.Color(sunColor));
   const radius = 0.24 * Math.min(width, height);
   canvas.drawCircle(x + 0.66 * width, y + 0.42 * height, radius, paint);
   canvas.translate(x, y);

@@ -6,7 +6,8 @@ import {
   Skia,
 } from '@shopify/react-native-skia';
 import { estimateInkCoverage } from '../../domain/ink/estimate-ink-coverage';
-import { decodeStoredImage } from '../decode-stored-image';
+import { analyzeStoredImage } from '../decode-stored-image';
+import { createSurface } from '../raster-surface';
 
 const SAMPLES_PER_SIDE = 128;
 // Rotated by one step over its length, the grid gives each sample its own row
@@ -14,15 +15,12 @@ const SAMPLES_PER_SIDE = 128;
 const GRID_ANGLE_DEGREES = (Math.atan(1 / SAMPLES_PER_SIDE) * 180) / Math.PI;
 
 /**
- * Returns RGBA point samples of the `crop` of `image`, or null if Skia is out of
- * memory. Pixels are not averaged, because ink is not linear in RGB: black text
- * on white needs more black ink than the grey that it averages to.
+ * Returns RGBA point samples of the `crop` of `image`. Pixels are not averaged,
+ * because ink is not linear in RGB: black text on white needs more black ink than
+ * the grey that it averages to.
  */
 function samplePixels(image, crop) {
-  const surface = Skia.Surface.Make(SAMPLES_PER_SIDE, SAMPLES_PER_SIDE);
-  if (!surface) {
-    return null;
-  }
+  const surface = createSurface(SAMPLES_PER_SIDE, SAMPLES_PER_SIDE);
   const canvas = surface.getCanvas();
   canvas.clear(Skia.Color('transparent'));
   canvas.rotate(GRID_ANGLE_DEGREES, SAMPLES_PER_SIDE / 2, SAMPLES_PER_SIDE / 2);
@@ -51,12 +49,8 @@ function samplePixels(image, crop) {
  * Resolves to the ink estimate of the stored image at `uri` within `crop` (see
  * getTrimCrop), or to null if the image cannot be read.
  */
-export async function estimateDesignInk(imageService, uri, crop) {
-  const image = await decodeStoredImage(imageService, uri);
-  if (!image) {
-    return null;
-  }
-  const rgbaPixels = samplePixels(image, crop);
-  image.dispose();
-  return rgbaPixels && estimateInkCoverage(rgbaPixels);
+export function estimateDesignInk(imageService, uri, crop) {
+  return analyzeStoredImage(imageService, uri, image =>
+    estimateInkCoverage(samplePixels(image, crop)),
+  );
 }

@@ -2,11 +2,11 @@ import {
   BlendMode,
   FilterMode,
   MipmapMode,
-  PaintStyle,
   Skia,
 } from '@shopify/react-native-skia';
 import { scaleToLongSide } from '../../domain/format/fit-size';
 import { colors } from '../../theme';
+import { createStrokePaint } from '../create-paint';
 import { createDrawingBlock, fillRect } from '../document/blocks';
 
 const SHEET_LONG_SIDE = 84;
@@ -61,10 +61,7 @@ function drawCropMarks(canvas, { width, height }, paint) {
 
 function drawLines(canvas, sheetRect, { trimSize, creaseLines }) {
   const scale = sheetRect.width / trimSize.widthMm;
-  const paint = Skia.Paint();
-  paint.setStyle(PaintStyle.Stroke);
-  paint.setStrokeWidth(LINE_WIDTH);
-  paint.setColor(Skia.Color(colors.border));
+  const paint = createStrokePaint(colors.border, LINE_WIDTH);
   canvas.drawRect(sheetRect, paint);
   for (const { x1, y1, x2, y2 } of creaseLines) {
     canvas.drawLine(x1 * scale, y1 * scale, x2 * scale, y2 * scale, paint);

@@ -2,7 +2,6 @@ import {
   ClipOp,
   FilterMode,
   MipmapMode,
-  PaintStyle,
   Skia,
 } from '@shopify/react-native-skia';
 import { getProofGeometry } from '../../domain/preflight/proof-geometry';
@@ -12,6 +11,7 @@ import {
 } from '../../domain/preflight/proof-guides';
 import { GUIDE_LABELS } from '../../strings/fit-checker';
 import { colors, spacing } from '../../theme';
+import { createStrokePaint } from '../create-paint';
 import { drawLayout, fillRect } from '../document/blocks';
 import { BLEED_AREA_COLOR, getCasingStyle, GUIDE_STYLES } from './guide-styles';
 
@@ -21,10 +21,7 @@ const LEGEND_LINE_WIDTH = 16;
 
 function strokePath(canvas, pathData, { color, width, dashes }) {
   const path = Skia.Path.MakeFromSVGString(pathData);
-  const paint = Skia.Paint();
-  paint.setStyle(PaintStyle.Stroke);
-  paint.setColor(Skia.Color(color));
-  paint.setStrokeWidth(width);
+  const paint = createStrokePaint(color, width);
   if (dashes) {
     paint.setPathEffect(Skia.PathEffect.MakeDash(dashes));
   }

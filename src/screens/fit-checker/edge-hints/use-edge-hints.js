@@ -1,34 +1,14 @@
-import { useEffect, useReducer } from 'react';
-import useLatestCallback from 'use-latest-callback';
-import { useServices } from '../../../components/hooks/use-services';
+import { useDesignAnalysis } from '../../../components/hooks/use-design-analysis';
 import { runInChunks } from '../../../domain/edge-hints/run-in-chunks';
-import { decodeStoredImage } from '../../../drawing/decode-stored-image';
+import { analyzeStoredImage } from '../../../drawing/decode-stored-image';
 import { analyzeEdges } from '../../../drawing/edge-hints/analyze-edges';
 
 const NO_FINDINGS = { hints: [], uncertainEdges: [], reason: null };
-const NO_DESIGN = { ...NO_FINDINGS, status: 'none' };
-const CHECKING = { ...NO_FINDINGS, status: 'checking' };
-const UNREADABLE = { reason: 'unreadable' };
-
-// Results outlive the screen, for as long as the service that holds the files.
-const cachesByImageService = new WeakMap();
-
-function getCache(imageService) {
-  if (!cachesByImageService.has(imageService)) {
-    cachesByImageService.set(imageService, new Map());
-  }
-  return cachesByImageService.get(imageService);
-}
-
-function getCacheKey({ design, trimSize, settings }) {
-  return [
-    design.previewUri,
-    trimSize.widthMm,
-    trimSize.heightMm,
-    settings.bleedMm,
-    settings.safeMm,
-  ].join();
-}
+const RESULTS_BY_ANALYSIS_STATUS = {
+  none: { ...NO_FINDINGS, status: 'none' },
+  loading: { ...NO_FINDINGS, status: 'checking' },
+  unreadable: { ...NO_FINDINGS, status: 'cannot-tell', reason: 'unreadable' },
+};
 
 function getStatus({ hints, uncertainEdges, reason }) {
   if (hints.length > 0) {
@@ -37,19 +17,10 @@ function getStatus({ hints, uncertainEdges, reason }) {
   return reason || uncertainEdges.length > 0 ? 'cannot-tell' : 'clear';
 }
 
-/** Resolves to the findings, which are null if `signal` is aborted. */
-async function analyzePreview(imageService, inputs, signal) {
-  const image = await decodeStoredImage(imageService, inputs.design.previewUri);
-  if (!image) {
-    return UNREADABLE;
-  }
-  try {
-    return await runInChunks(analyzeEdges(image, inputs), signal);
-  } catch {
-    return UNREADABLE;
-  } finally {
-    image.dispose();
-  }
+function analyzePreview(imageService, inputs, signal) {
+  return analyzeStoredImage(imageService, inputs.design.previewUri, image =>
+    runInChunks(analyzeEdges(image, inputs), signal),
+  );
 }
 
 /**
@@ -61,29 +32,14 @@ async function analyzePreview(imageService, inputs, signal) {
  *   be analysed, and null otherwise.
  */
 export function useEdgeHints({ design, trimSize, settings }) {
-  const { images } = useServices();
-  const [, forceUpdate] = useReducer(count => count + 1, 0);
-  const cache = getCache(images);
-  const inputs = { design, trimSize, settings };
-  const key = design ? getCacheKey(inputs) : null;
-  const result = design ? cache.get(key) ?? CHECKING : NO_DESIGN;
-
-  const updateResult = useLatestCallback(async signal => {
-    const findings = await analyzePreview(images, inputs, signal);
-    if (!signal.aborted) {
-      const fields = { ...NO_FINDINGS, ...findings };
-      cache.set(key, { ...fields, status: getStatus(fields) });
-      forceUpdate();
-    }
+  const { status, result } = useDesignAnalysis('edges', analyzePreview, {
+    design,
+    trimSize,
+    settings,
   });
-
-  useEffect(() => {
-    const controller = new AbortController();
-    if (result === CHECKING) {
-      updateResult(controller.signal);
-    }
-    return () => controller.abort();
-  }, [key, result, updateResult]);
-
-  return result;
+  if (status !== 'ready') {
+    return RESULTS_BY_ANALYSIS_STATUS[status];
+  }
+  const findings = { ...NO_FINDINGS, ...result };
+  return { ...findings, status: getStatus(findings) };
 }
