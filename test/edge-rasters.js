@@ -30,10 +30,10 @@ export function buildCardInputs({
 export function buildRaster(rects, inputs = buildCardInputs()) {
   const layout = getRasterLayout(inputs, inputs.design);
   const pixels = new Uint8Array(layout.widthPx * layout.heightPx * 4).fill(255);
-  const toPixels = lengthMm => Math.round(lengthMm * layout.pixelsPerMm);
+  const convertToPixels = lengthMm => Math.round(lengthMm * layout.pixelsPerMm);
   for (const { x, y, width, height, color = BLACK } of rects) {
     const [left, top, right, bottom] = [x, y, x + width, y + height].map(
-      toPixels,
+      convertToPixels,
     );
     const getColor = typeof color === 'function' ? color : () => color;
     for (let row = top; row < bottom; row++) {

@@ -36,8 +36,15 @@ describe('content in the margin', () => {
   });
 
   it('is found on a gradient', () => {
-    const color = (column, row) => [255 - column / 4, 100 + row / 2, 200];
-    const result = analyzeRects([{ ...SHEET, color }, LEFT_LOGO]);
+    const getGradientColor = (column, row) => [
+      255 - column / 4,
+      100 + row / 2,
+      200,
+    ];
+    const result = analyzeRects([
+      { ...SHEET, color: getGradientColor },
+      LEFT_LOGO,
+    ]);
     expect(listHints(result)).toEqual(['margin-content left']);
   });
 

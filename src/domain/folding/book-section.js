@@ -1,10 +1,5 @@
-import {
-  DEGREE,
-  getSmoothStep,
-  interpolateLinear,
-  reverseSurface,
-  tracePolyline,
-} from './section-geometry';
+import { getSmoothStep, interpolateLinear } from '../interpolation';
+import { DEGREE, reverseSurface, tracePolyline } from './section-geometry';
 
 // The book opens at its centre. The spine lies along x, with the gutter at the
 // origin, and the closed book points along +z.

@@ -1,8 +1,9 @@
+import { interpolateLinear } from '../interpolation';
 import { getBookSection } from './book-section';
 import { getFoldPanels, hasHorizontalCreases } from './fold-panels';
 import { isBoundStyle } from './fold-styles';
 import { getBookThicknessMm } from './piece-sizes';
-import { DEGREE, interpolateLinear } from './section-geometry';
+import { DEGREE } from './section-geometry';
 import { getSheetSection } from './sheet-section';
 
 // A closed piece is turned a little, to show its fold or its spine.

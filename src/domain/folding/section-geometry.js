@@ -1,3 +1,5 @@
+import { interpolateLinear } from '../interpolation';
+
 // A piece is modelled by its cross-section at right angles to the creases: x runs
 // to the right and z towards the viewer. A heading is in radians from +x to +z.
 
@@ -19,24 +21,12 @@
 
 export const DEGREE = Math.PI / 180;
 
-export function interpolateLinear(start, end, fraction) {
-  'worklet';
-  return start + (end - start) * fraction;
-}
-
 export function interpolatePoint(start, end, fraction) {
   'worklet';
   return {
     x: interpolateLinear(start.x, end.x, fraction),
     z: interpolateLinear(start.z, end.z, fraction),
   };
-}
-
-/** Eases from 0 at `start` to 1 at `end`, and is constant outside them. */
-export function getSmoothStep(start, end, value) {
-  'worklet';
-  const fraction = Math.min(Math.max((value - start) / (end - start), 0), 1);
-  return fraction * fraction * (3 - 2 * fraction);
 }
 
 /** Returns the points reached from `origin` by segments of `lengths` at `headings`. */

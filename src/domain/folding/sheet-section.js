@@ -1,10 +1,5 @@
-import {
-  DEGREE,
-  getSmoothStep,
-  interpolateLinear,
-  reverseSurface,
-  tracePolyline,
-} from './section-geometry';
+import { getSmoothStep, interpolateLinear } from '../interpolation';
+import { DEGREE, reverseSurface, tracePolyline } from './section-geometry';
 
 // Creased paper neither lies flat nor stays shut.
 const OPEN_ANGLE = 7 * DEGREE;

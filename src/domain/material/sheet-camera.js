@@ -1,3 +1,5 @@
+import { interpolateLinear } from '../interpolation';
+
 // Sheet space has its origin at the centre of the visible side, with x to the
 // right, y down and z towards the viewer. A unit is one point before any zoom.
 
@@ -7,11 +9,6 @@ const CLOSE_UP = { yaw: 0.34, pitch: 0.48, roll: -0.02 };
 const MAX_TILT_ANGLE = 0.38;
 const CLOSE_UP_MAGNIFICATION = 4;
 const FOCAL_LENGTH_RATIO = 2.8;
-
-function interpolate(from, to, fraction) {
-  'worklet';
-  return from + (to - from) * fraction;
-}
 
 function addScaled(first, firstScale, second, secondScale) {
   'worklet';
@@ -48,7 +45,8 @@ function getAxes(yaw, pitch, roll) {
 export function getSheetCamera(layout, pose) {
   'worklet';
   const { tiltX, tiltY, flip, zoom, sweep, focus } = pose;
-  const getAngle = name => interpolate(WHOLE_VIEW[name], CLOSE_UP[name], zoom);
+  const getAngle = name =>
+    interpolateLinear(WHOLE_VIEW[name], CLOSE_UP[name], zoom);
   const turn = getAngle('yaw') - tiltX * MAX_TILT_ANGLE + flip * Math.PI;
   const sideIndex = Math.cos(turn) < 0 ? 1 : 0;
   const { right, down, backward } = getAxes(

@@ -7,7 +7,7 @@ export function getOptionKey(option) {
   return option.id ?? option.level;
 }
 
-export function findOptionIndex(options, option) {
+function findOptionIndex(options, option) {
   return options.findIndex(
     other => getOptionKey(other) === getOptionKey(option),
   );
