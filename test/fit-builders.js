@@ -9,6 +9,8 @@ const A5_EXPORT = { widthPx: 1819, heightPx: 2551 };
 /** An element of selectFits. The default is A5_EXPORT on the front of A5. */
 export function buildFit({
   design = A5_EXPORT,
+  side = 'front',
+  foldStyle = 'flat',
   sizeLabel = 'A5',
   trimSize = { widthMm: 148, heightMm: 210 },
   isSafeMarginConfirmed = false,
@@ -21,7 +23,7 @@ export function buildFit({
     settings,
     isSafeMarginConfirmed,
   });
-  return { side: 'front', design, result, sizeLabel, trimSize, settings };
+  return { side, design, result, foldStyle, sizeLabel, trimSize, settings };
 }
 
 /** Makes the next pick a small PNG whose header reads as `widthPx` by `heightPx`. */

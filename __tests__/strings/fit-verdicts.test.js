@@ -32,6 +32,18 @@ it('gives the DPI found and the DPI needed', () => {
   );
 });
 
+it('blames the missing bleed for the DPI of a 300 DPI export at trim size', () => {
+  expect(describeCheck('dpi', 1748, 2480).finding).toBe(
+    '288 DPI, minimum 300, because it is enlarged to fill the bleed. Adding bleed fixes this too.',
+  );
+});
+
+it('does not blame the missing bleed for the DPI of a 200 DPI export', () => {
+  expect(describeCheck('dpi', 1165, 1654).finding).toBe(
+    '192 DPI, minimum 300. Fine detail may print soft.',
+  );
+});
+
 it('gives no fix for a pass', () => {
   expect(describeCheck('dpi', 1819, 2551).fix).toBeNull();
 });

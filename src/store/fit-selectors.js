@@ -32,13 +32,14 @@ function isCandidateConfirmed({ confirmedInputs }, inputs) {
 
 /**
  * Selects one "fit" for each printed side of the working job:
- * `{ side, design, isCandidate, result, sizeLabel, trimSize, settings }`.
+ * `{ side, design, isCandidate, result, foldStyle, sizeLabel, trimSize, settings }`.
  * A candidate takes the place of the attached design. `result` is checkFit's for
  * the current values; it and `design` are null for a side without a design.
  */
 export const selectFits = createSelector(
   [
     state => selectJobOptions(state).colorMode,
+    state => selectWorkingJob(state).foldStyle,
     state => selectJobOptions(state).size.label,
     selectTrimSize,
     selectSettings,
@@ -46,7 +47,16 @@ export const selectFits = createSelector(
     selectCandidatesBySide,
     selectJobReports,
   ],
-  (colorMode, sizeLabel, trimSize, settings, designs, candidates, reports) => {
+  (
+    colorMode,
+    foldStyle,
+    sizeLabel,
+    trimSize,
+    settings,
+    designs,
+    candidates,
+    reports,
+  ) => {
     const inputs = getReportInputs(trimSize, settings);
     return getPrintedSides(colorMode).map(side => {
       const candidate = candidates[side];
@@ -67,6 +77,7 @@ export const selectFits = createSelector(
         design,
         isCandidate,
         result,
+        foldStyle,
         sizeLabel,
         trimSize,
         settings,

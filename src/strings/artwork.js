@@ -2,8 +2,12 @@ export const artworkStrings = {
   sample: 'This is sample artwork.',
   frontMissing:
     'The file of your design is missing, so this is sample artwork.',
-  backMissing:
-    'The file of your back design is missing, so that side is blank.',
+  backMissing: sideNoun =>
+    `The file of your ${sideNoun} design is missing, so that side is blank.`,
+  blankSide: sideNoun => `The ${sideNoun} has no design yet.`,
+  wrongShape:
+    'Your design is not the shape of this job, so part of it is cut off.',
   chooseDesign: 'Choose your design',
   chooseAgain: 'Choose it again',
+  showFix: 'See how to fix it',
 };

@@ -53,8 +53,6 @@ export const compareStrings = {
   fewerCopies: 'Fewer copies',
   moreCopies: 'More copies',
   noPriceTitle: 'Nothing to compare yet',
-  noPriceMessage:
-    'This job has no price until its page count is corrected in Fold & binding.',
 
   savingTitle: quantity => `${jobStrings.copyCount(quantity)} cost less`,
   savingMessage: (total, saving) =>

@@ -1,7 +1,6 @@
 import { formatDimensions, MM_PER_INCH } from '../domain/format/format-length';
 import { formatCount, joinDetails } from './common';
-
-export const SIDE_LABELS = { front: 'Front', back: 'Back' };
+import { getSideLabels } from './job';
 
 export const VERDICT_LABELS = { pass: 'Pass', warn: 'Warn', fail: 'Fail' };
 
@@ -60,8 +59,8 @@ export const fitCheckerStrings = {
   zoomHelp: 'Pinch or double-tap to zoom',
   trimmed: 'Trimmed',
 
-  getDesignName: ({ design, side }) =>
-    design.fileName || `${SIDE_LABELS[side]} design`,
+  getDesignName: ({ design, side, foldStyle }) =>
+    design.fileName || `${getSideLabels(foldStyle)[side]} design`,
   rotateSize: 'Rotate size',
   safeConfirmation: 'Text and logos sit inside the safe line',
 

@@ -1,15 +1,22 @@
-import { SIDE_LABELS } from './fit-checker';
 import { describeVerdicts } from './fit-verdicts';
+import { getSideLabels } from './job';
 
 /** Joins the lines that `listLines(fit)` returns, naming the side if there are two. */
 function joinSideLines(fits, listLines) {
-  return fits
-    .flatMap(fit =>
-      listLines(fit).map(line =>
-        fits.length > 1 ? `${SIDE_LABELS[fit.side]} · ${line}` : line,
-      ),
-    )
-    .join('\n\n');
+  const sideLabelsByLine = new Map();
+  for (const fit of fits) {
+    for (const line of listLines(fit)) {
+      sideLabelsByLine.set(
+        line,
+        sideLabelsByLine.has(line)
+          ? 'Both sides'
+          : getSideLabels(fit.foldStyle)[fit.side],
+      );
+    }
+  }
+  return Array.from(sideLabelsByLine, ([line, sideLabel]) =>
+    fits.length > 1 ? `${sideLabel} · ${line}` : line,
+  ).join('\n\n');
 }
 
 function listFindings(fit, verdict) {

@@ -5,6 +5,7 @@ import {
   getExportTarget,
   getOrientation,
 } from '../domain/preflight/check-fit';
+import { isDpiLostToBleed } from '../domain/preflight/fit-advice';
 import { FIT_CHECKS } from '../domain/preflight/fit-report';
 import { MAX_PIXEL_COUNT } from '../domain/preflight/image-file';
 import { getProofGeometry } from '../domain/preflight/proof-geometry';
@@ -70,7 +71,10 @@ function describeDpi(fit) {
     warn: `${values}. Fine detail may print soft.`,
     fail: `${values}. It will look blurred close up.`,
   };
-  return { finding: findings[result.dpi], fix: describeExport(fit) };
+  const finding = isDpiLostToBleed(fit)
+    ? `${values}, because it is enlarged to fill the bleed. Adding bleed fixes this too.`
+    : findings[result.dpi];
+  return { finding, fix: describeExport(fit) };
 }
 
 const ORIENTATION_LABELS = { portrait: 'Portrait', landscape: 'Landscape' };

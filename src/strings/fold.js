@@ -9,7 +9,12 @@ import {
 } from '../domain/format/format-length';
 import { formatNumber } from '../domain/format/format-number';
 import { describeFieldProblem } from './fields';
-import { FOLD_STYLE_LABELS, jobStrings } from './job';
+import {
+  FOLD_STYLE_LABELS,
+  FOLDED_SIDE_LABELS,
+  getSideLabels,
+  jobStrings,
+} from './job';
 
 const MIN_TRI_FOLD_ALLOWANCE_MM = 1.5;
 
@@ -68,10 +73,8 @@ export const foldStrings = {
   flatHint: 'Choose a fold or a binding below to see it open and close.',
   dragHint: 'Drag to turn',
   side: 'Side shown',
-  getSideLabels: foldStyle =>
-    foldStyle === 'flat'
-      ? { front: 'Front', back: 'Back' }
-      : { front: 'Outside', back: 'Inside' },
+  getViewLabels: foldStyle =>
+    foldStyle === 'flat' ? getSideLabels(foldStyle) : FOLDED_SIDE_LABELS,
   style: 'Fold or binding',
   pages: 'Pages',
   pageCount: 'Page count',
@@ -103,7 +106,7 @@ export const foldStrings = {
   leftPage: 'Left page',
   rightPage: 'Right page',
   flatBack: 'Back',
-  blankNote: isTwoSided => (isTwoSided ? 'No back design' : 'Not printed'),
+  blankNote: isTwoSided => (isTwoSided ? 'No design yet' : 'Not printed'),
   panelLengths: (panels, units) =>
     `${panels
       .map(({ lengthMm }) =>

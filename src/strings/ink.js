@@ -1,4 +1,6 @@
 import { formatPercent } from '../domain/format/format-number';
+import { formatList } from './common';
+import { jobStrings } from './job';
 import { INK_LEVEL_LABELS } from './options';
 
 export const INK_LABELS = {
@@ -63,24 +65,22 @@ export const inkStrings = {
   estimateTitle: 'Estimated from your design',
   estimating: 'Measuring the ink…',
   unreadableTitle: 'Could not read image',
-  unreadableMessage: sideName =>
-    `The ${sideName} design is missing or damaged. Choose it again to estimate its ink.`,
+  unreadableMessage: sideNoun =>
+    `The ${sideNoun} design is missing or damaged. Choose it again to estimate its ink.`,
   coverage: coveragePct => `About ${formatPercent(coveragePct)} coverage`,
   coverageScale: 'Solid black is about 100%',
   matchesLevel: level => `Matches ${INK_LEVEL_LABELS[level]}`,
   suggestsLevel: level => `Suggests ${INK_LEVEL_LABELS[level]}`,
-  acceptLevel(level, differenceText) {
-    const action = `Use ${INK_LEVEL_LABELS[level]}`;
-    return differenceText ? `${action} (${differenceText})` : action;
-  },
-  /** `sideNames` lists the sides that have a design: 'front', 'back' or both. */
-  describeBasis(colorMode, sideNames) {
+  acceptLevel: (level, differenceText) =>
+    jobStrings.applyOption(INK_LEVEL_LABELS[level], differenceText),
+  /** `sideNouns` holds getSideNoun of each side that has a design. */
+  describeBasis(colorMode, sideNouns) {
     const assumption = 'Assumes full-colour printing.';
     if (colorMode.sides === 1) {
       return assumption;
     }
-    return sideNames.length === 2
-      ? `Average of front and back.\n${assumption}`
-      : `Only the ${sideNames[0]} has a design.\n${assumption}`;
+    return sideNouns.length === 2
+      ? `Average of ${formatList(sideNouns)}.\n${assumption}`
+      : `Only the ${sideNouns[0]} has a design.\n${assumption}`;
   },
 };

@@ -1,3 +1,4 @@
+import { isBoundStyle } from '../domain/folding/fold-styles';
 import { formatCount } from './common';
 
 export const PRODUCT_TYPE_LABELS = {
@@ -23,6 +24,23 @@ export const FOLD_STYLE_LABELS = {
   'perfect-bound': 'Perfect bound',
 };
 
+export const FOLDED_SIDE_LABELS = { front: 'Outside', back: 'Inside' };
+
+/** Returns the names of a job's two designs. A folded sheet has its back cover on side 'front'. */
+export function getSideLabels(foldStyle) {
+  if (isBoundStyle(foldStyle)) {
+    return { front: 'Front cover', back: 'Back cover' };
+  }
+  return foldStyle === 'flat'
+    ? { front: 'Front', back: 'Back' }
+    : FOLDED_SIDE_LABELS;
+}
+
+/** Returns the label of `side` as it reads inside a sentence. */
+export function getSideNoun(foldStyle, side) {
+  return getSideLabels(foldStyle)[side].toLowerCase();
+}
+
 export const BREAKDOWN_LABELS = {
   base: 'Base',
   paper: 'Paper',
@@ -39,6 +57,8 @@ export const BREAKDOWN_LABELS = {
 export const jobStrings = {
   copySuffix: ' (copy)',
   invalidPageCount: 'Page count must be a multiple of 4 and at least 8.',
+  noPrice: 'This job has no price until its page count is corrected.',
+  correctPageCount: 'Correct page count',
   optionRemoved: 'Option removed, re-check',
   pricesChanged: 'Prices changed',
   samplePrices: 'Sample prices',
@@ -49,6 +69,12 @@ export const jobStrings = {
   readyOn: date => `ready ${date}`,
   pricesChangedMessage: (savedTotal, liveTotal) =>
     `This job was saved at ${savedTotal}. Today’s price list gives ${liveTotal}.`,
+  describeOneSided: foldStyle =>
+    isBoundStyle(foldStyle)
+      ? 'This price is for one side of each sheet, so half the pages are blank.'
+      : 'This price is for one side, so the inside is blank.',
+  applyOption: (label, differenceText) =>
+    differenceText ? `Use ${label} (${differenceText})` : `Use ${label}`,
   getDefaultName: (size, productType) =>
     `${size.label} ${productType === 'custom' ? 'job' : productType}`,
 };

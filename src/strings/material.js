@@ -28,11 +28,8 @@ export const materialStrings = {
   loading: 'Loading your design',
   showCloseUp: 'Show close-up',
   showWholeSheet: 'Show whole sheet',
-  showBack: 'Show back',
-  showFront: 'Show front',
-  front: 'Front',
-  back: 'Back',
-  blankBack: 'Back, no design yet',
+  showSide: sideNoun => `Show ${sideNoun}`,
+  blankSide: sideLabel => `${sideLabel}, no design yet`,
   exampleCaption: kinds => `Example ${formatExamples(kinds)}`,
   describeSheet: ({ sideText, isCloseUp, sizeText, paper, finishes }) =>
     [

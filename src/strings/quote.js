@@ -28,7 +28,6 @@ export const quoteStrings = {
   optionRemovedMessage:
     'Something this job used is no longer in the price list. Read the quote through before you share it.',
   noPriceTitle: 'No price to quote yet',
-  backToJob: 'Back to the job',
 };
 
 /** The text printed on the quote, which the shop's customer reads. */

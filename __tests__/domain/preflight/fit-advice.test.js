@@ -25,6 +25,10 @@ it('has no advice for a correct export', () => {
   });
 });
 
+it('suggests no smaller size for a 300 DPI export that only lacks bleed', () => {
+  expect(getAdvice(2480, 3508, A4).largestTrimSize).toBeNull();
+});
+
 it('has no advice while orientation fails', () => {
   expect(getAdvice(1819, 1311, A5)).toEqual({});
 });

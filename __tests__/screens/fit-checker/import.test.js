@@ -82,11 +82,12 @@ it('asks for PNG or JPEG in place of a PDF, and keeps the attached design', asyn
   expect(getVerdictText('dpi')).toBe('Pass');
 });
 
-it('leaves no file when the user goes back without attaching', async () => {
+it('leaves no file when the user goes back and discards the design', async () => {
   const libraries = await renderFitChecker();
   await chooseImage(libraries, SMALL_IMAGE);
 
   await pressButton('Back');
+  await pressButton('Discard');
 
   expect(listStoredFiles(libraries)).toEqual([]);
 });

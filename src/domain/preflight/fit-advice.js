@@ -3,6 +3,7 @@ import { NUMBER_LIMITS } from '../format/limits';
 import { getTrimSize } from '../jobs/job-options';
 import {
   checkFit,
+  getBleedFinding,
   getOrientation,
   isExactExport,
   PIXEL_TOLERANCE,
@@ -61,6 +62,17 @@ function getLargestTrimSize({ design, settings }) {
     : null;
 }
 
+/** Tests that a design is under `minDpi` only because it is enlarged to cover a bleed it lacks. */
+export function isDpiLostToBleed(fit) {
+  const { design, trimSize, settings, result } = fit;
+  return (
+    result.dpi !== 'pass' &&
+    getBleedFinding(fit) === 'no-bleed' &&
+    checkFit({ design, trimSize, settings: { ...settings, bleedMm: 0 } })
+      .dpi === 'pass'
+  );
+}
+
 function hasPassingSize(result) {
   return result.bleed === 'pass' && result.dpi === 'pass';
 }
@@ -108,7 +120,8 @@ export function getFitAdvice(fit, { job, sizes }) {
       sizes.filter(size => size.id !== job.sizeId),
     ),
     evenMargin: findEvenMargin(fit),
-    largestTrimSize: dpi === 'pass' ? null : getLargestTrimSize(fit),
+    largestTrimSize:
+      dpi === 'pass' || isDpiLostToBleed(fit) ? null : getLargestTrimSize(fit),
     sharpDistanceCm:
       job.productType === 'poster' && effectiveDpi > 0
         ? ARCMINUTE_DISTANCE_CM / effectiveDpi

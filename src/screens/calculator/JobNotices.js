@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import { Notice } from '../../components/Notice';
+import { PageCountNotice } from '../../components/PageCountNotice';
 import { PriceChangeNotice } from '../../components/PriceChangeNotice';
 import { selectWorkingJob } from '../../store/working-job-selectors';
 import { calculatorStrings } from '../../strings/calculator';
@@ -11,6 +12,7 @@ export function JobNotices() {
   );
   return (
     <>
+      <PageCountNotice />
       {hasRemovedOption && (
         <Notice
           tone="warn"

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { useUnsavedChangesPrompt } from '../../components/hooks/use-unsaved-changes-prompt';
 import { Screen } from '../../components/Screen';
 import {
   dismissImportError,
@@ -10,6 +11,7 @@ import {
   discardCandidates,
 } from '../../store/design-import-thunks';
 import { selectFits } from '../../store/fit-selectors';
+import { checkJob } from '../../store/fit-thunks';
 import { fitCheckerStrings } from '../../strings/fit-checker';
 import { FitView } from './FitView';
 import { PermissionView } from './PermissionView';
@@ -21,6 +23,11 @@ export function FitCheckerScreen({ route }) {
   const fits = useSelector(selectFits);
   const importError = useSelector(selectImportError);
   const fit = fits.find(element => element.side === side) ?? fits[0];
+
+  useUnsavedChangesPrompt({
+    hasUnsavedChanges: fits.some(element => element.isCandidate),
+    onSave: async () => Boolean(await dispatch(checkJob())),
+  });
 
   useEffect(
     () => () => {

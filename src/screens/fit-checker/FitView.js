@@ -2,6 +2,8 @@ import { useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
+import { OneSidedNotice } from '../../components/OneSidedNotice';
+import { PageCountNotice } from '../../components/PageCountNotice';
 import { PreviewLayout } from '../../components/PreviewLayout';
 import { ScrollBody } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -13,7 +15,8 @@ import {
   describeImportError,
   designImportStrings,
 } from '../../strings/design-import';
-import { fitCheckerStrings, SIDE_LABELS } from '../../strings/fit-checker';
+import { fitCheckerStrings } from '../../strings/fit-checker';
+import { getSideLabels } from '../../strings/job';
 import { AdviceCard } from './AdviceCard';
 import { AttachmentCard } from './AttachmentCard';
 import { EdgeHintsCard } from './edge-hints/EdgeHintsCard';
@@ -70,11 +73,12 @@ export function FitView({ fit, sides, onChooseDesign, onShowSide }) {
     <>
       <PreviewLayout renderPreview={renderProof}>
         <ScrollBody ref={scrollRef} testID="fit-checker-scroll">
+          <PageCountNotice />
           {sides.length > 1 && (
             <SegmentedControl
               label={fitCheckerStrings.side}
               values={sides}
-              labels={SIDE_LABELS}
+              labels={getSideLabels(fit.foldStyle)}
               value={fit.side}
               onChange={onShowSide}
             />
@@ -107,6 +111,7 @@ export function FitView({ fit, sides, onChooseDesign, onShowSide }) {
           ) : (
             <ExportGuideCard fit={fit} />
           )}
+          <OneSidedNotice />
           {fit.design && <AttachmentCard fit={fit} />}
         </ScrollBody>
       </PreviewLayout>

@@ -1,5 +1,5 @@
 import { countWarnings, hasFailure } from '../../domain/preflight/fit-report';
-import { selectFitsWithDesign } from '../../store/fit-selectors';
+import { selectFits, selectFitsWithDesign } from '../../store/fit-selectors';
 import { selectWorkingJob } from '../../store/working-job-selectors';
 import { fitCheckerStrings } from '../../strings/fit-checker';
 
@@ -14,9 +14,10 @@ function selectSummary(state) {
   if (selectWorkingJob(state).status === 'draft') {
     return fitCheckerStrings.unchecked;
   }
+  const blankSideCount = selectFits(state).length - results.length;
   const warningCount = results.reduce(
     (count, result) => count + countWarnings(result),
-    0,
+    blankSideCount,
   );
   return warningCount > 0
     ? fitCheckerStrings.warningCount(warningCount)

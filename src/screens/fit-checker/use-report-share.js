@@ -8,8 +8,8 @@ import {
   selectJobOptions,
   selectWorkingJob,
 } from '../../store/working-job-selectors';
-import { fitCheckerStrings, SIDE_LABELS } from '../../strings/fit-checker';
-import { jobStrings } from '../../strings/job';
+import { fitCheckerStrings } from '../../strings/fit-checker';
+import { getSideLabels, jobStrings } from '../../strings/job';
 
 /** Returns `{ isSharing, shareReport }` for the report image of `fit`. */
 export function useReportShare(fit) {
@@ -21,7 +21,8 @@ export function useReportShare(fit) {
 
   async function shareReport() {
     const jobName = name || jobStrings.getDefaultName(size, productType);
-    const sideLabel = colorMode.sides === 2 ? SIDE_LABELS[fit.side] : null;
+    const sideLabel =
+      colorMode.sides === 2 ? getSideLabels(foldStyle)[fit.side] : null;
     const { previewUri } = fit.design;
     let image;
     await shareDocument({

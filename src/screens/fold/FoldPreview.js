@@ -57,7 +57,7 @@ export const FoldPreview = memo(function PiecePreview({
   }, [insideFraction, side]);
 
   const summary = describePiece(piece, side, units);
-  const sideLabel = foldStrings.getSideLabels(piece.foldStyle)[side];
+  const sideLabel = foldStrings.getViewLabels(piece.foldStyle)[side];
   return (
     <GestureDetector gesture={gesture}>
       <View

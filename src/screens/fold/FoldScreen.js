@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ArtworkNotice } from '../../components/ArtworkNotice';
 import { useSheetArtwork } from '../../components/hooks/use-sheet-artwork';
 import { Notice } from '../../components/Notice';
+import { OneSidedNotice } from '../../components/OneSidedNotice';
 import { PreviewLayout } from '../../components/PreviewLayout';
 import { PriceBar } from '../../components/PriceBar';
 import { Screen, ScrollBody } from '../../components/Screen';
@@ -58,9 +59,7 @@ export function FoldScreen() {
   const artwork = useSheetArtwork();
   const material = usePieceMaterial(artwork);
   const playback = usePlayback(foldStyle);
-  const { scrollProps, onCardLayout } = usePageCountScroll(
-    isBoundStyle(foldStyle),
-  );
+  const { scrollProps, onCardLayout } = usePageCountScroll(piece);
   const [side, setSide] = useState('front');
   const advice = getFoldAdvice(piece);
 
@@ -95,7 +94,7 @@ export function FoldScreen() {
           <SegmentedControl
             label={foldStrings.side}
             values={SIDES}
-            labels={foldStrings.getSideLabels(foldStyle)}
+            labels={foldStrings.getViewLabels(foldStyle)}
             value={side}
             onChange={showSide}
           />
@@ -107,6 +106,7 @@ export function FoldScreen() {
               onLayout={onCardLayout}
             />
           )}
+          <OneSidedNotice />
           {advice && (
             <AdviceNotice advice={advice} onSelectStyle={selectStyle} />
           )}

@@ -8,8 +8,11 @@ import { Heading, Text } from '../../components/Text';
 import { inkStrings } from '../../strings/ink';
 import { radii, spacing, tones } from '../../theme';
 
-/** Says why there is no estimate and leads to the Fit checker. `tone` is a key of the theme's tones. */
-export function ChooseDesignCard({ icon, tone, title, message }) {
+/**
+ * Says why there is no estimate and leads to the Fit checker, at the optional
+ * `side`. `tone` is a key of the theme's tones.
+ */
+export function ChooseDesignCard({ icon, tone, title, message, side }) {
   const navigation = useNavigation();
   const { color, fill } = tones[tone];
   return (
@@ -27,7 +30,7 @@ export function ChooseDesignCard({ icon, tone, title, message }) {
         variant="secondary"
         icon="image-outline"
         label={inkStrings.chooseDesign}
-        onPress={() => navigation.navigate('FitChecker')}
+        onPress={() => navigation.navigate('FitChecker', { side })}
       />
     </Card>
   );

@@ -12,6 +12,7 @@ import {
   selectWorkingJob,
 } from '../../store/working-job-selectors';
 import { inkStrings } from '../../strings/ink';
+import { getSideNoun } from '../../strings/job';
 import { colors, spacing } from '../../theme';
 import { ChooseDesignCard } from './ChooseDesignCard';
 import { InkBars } from './InkBars';
@@ -52,7 +53,10 @@ export function EstimateCard() {
         icon="image-broken-variant"
         tone="fail"
         title={inkStrings.unreadableTitle}
-        message={inkStrings.unreadableMessage(unreadableSide.name)}
+        message={inkStrings.unreadableMessage(
+          getSideNoun(job.foldStyle, unreadableSide.name),
+        )}
+        side={unreadableSide.name}
       />
     );
   }
@@ -67,7 +71,7 @@ export function EstimateCard() {
         <Caption>
           {inkStrings.describeBasis(
             colorMode,
-            sides.map(side => side.name),
+            sides.map(side => getSideNoun(job.foldStyle, side.name)),
           )}
         </Caption>
       </View>

@@ -14,7 +14,7 @@ function PreviewButton(props) {
 export function PreviewControls({
   caption,
   isCloseUp,
-  isFlipped,
+  flipLabel,
   onZoom,
   onFlip,
 }) {
@@ -24,9 +24,7 @@ export function PreviewControls({
         {onFlip && (
           <PreviewButton
             icon="rotate-3d-variant"
-            label={
-              isFlipped ? materialStrings.showFront : materialStrings.showBack
-            }
+            label={flipLabel}
             onPress={onFlip}
           />
         )}

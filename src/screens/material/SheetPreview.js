@@ -12,21 +12,27 @@ import { selectUnits } from '../../store/data-slice';
 import {
   selectJobOptions,
   selectTrimSize,
+  selectWorkingJob,
 } from '../../store/working-job-selectors';
+import { getSideLabels, getSideNoun } from '../../strings/job';
 import { materialStrings } from '../../strings/material';
 import { PreviewControls } from './PreviewControls';
 import { useSheetPose } from './use-sheet-pose';
 
-function getBackText({ back }) {
-  return back ? materialStrings.back : materialStrings.blankBack;
+function describeSide({ artwork, foldStyle, isFlipped }) {
+  const { front, back } = getSideLabels(foldStyle);
+  if (!isFlipped) {
+    return front;
+  }
+  return artwork.back ? back : materialStrings.blankSide(back);
 }
 
-function getCaption({ artwork, finishes, isCloseUp, isFlipped }) {
+function getCaption({ artwork, finishes, isCloseUp, isFlipped, sideText }) {
   if ([artwork.frontStatus, artwork.backStatus].includes('loading')) {
     return materialStrings.loading;
   }
   if (isFlipped) {
-    return getBackText(artwork);
+    return sideText;
   }
   const exampleKinds = getExampleKinds(finishes);
   if (exampleKinds.length > 0) {
@@ -43,6 +49,7 @@ function getCaption({ artwork, finishes, isCloseUp, isFlipped }) {
 export function SheetPreview({ artwork, width, height }) {
   const { paper, finishes, colorMode } = useSelector(selectJobOptions);
   const trimSize = useSelector(selectTrimSize);
+  const foldStyle = useSelector(state => selectWorkingJob(state).foldStyle);
   const units = useSelector(selectUnits);
   const layout = useMemo(
     () => getSheetLayout(trimSize, { width, height }),
@@ -51,8 +58,9 @@ export function SheetPreview({ artwork, width, height }) {
   const { pose, gesture, isCloseUp, isFlipped, toggleCloseUp, toggleSide } =
     useSheetPose({ layout, paper, finishes });
   const isTwoSided = getPrintedSides(colorMode).includes('back');
+  const sideText = describeSide({ artwork, foldStyle, isFlipped });
   const description = materialStrings.describeSheet({
-    sideText: isFlipped ? getBackText(artwork) : materialStrings.front,
+    sideText,
     sizeText: formatDimensions(trimSize, units),
     isCloseUp,
     paper,
@@ -81,9 +89,17 @@ export function SheetPreview({ artwork, width, height }) {
         </View>
       </GestureDetector>
       <PreviewControls
-        caption={getCaption({ artwork, finishes, isCloseUp, isFlipped })}
+        caption={getCaption({
+          artwork,
+          finishes,
+          isCloseUp,
+          isFlipped,
+          sideText,
+        })}
         isCloseUp={isCloseUp}
-        isFlipped={isFlipped}
+        flipLabel={materialStrings.showSide(
+          getSideNoun(foldStyle, isFlipped ? 'front' : 'back'),
+        )}
         onZoom={() => toggleCloseUp()}
         onFlip={isTwoSided ? toggleSide : undefined}
       />

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useDocumentShare } from '../../components/hooks/use-document-share';
-import { useGoBack } from '../../components/hooks/use-go-back';
 import { Notice } from '../../components/Notice';
 import { PriceChangeNotice } from '../../components/PriceChangeNotice';
 import { Screen } from '../../components/Screen';
@@ -73,14 +73,17 @@ function QuoteView() {
 }
 
 function NoPriceView() {
-  const goBack = useGoBack();
+  const navigation = useNavigation();
   return (
     <EmptyState
       icon="book-open-page-variant-outline"
       title={quoteStrings.noPriceTitle}
       message={jobStrings.invalidPageCount}
     >
-      <Button label={quoteStrings.backToJob} onPress={goBack} />
+      <Button
+        label={jobStrings.correctPageCount}
+        onPress={() => navigation.navigate('Fold')}
+      />
     </EmptyState>
   );
 }
