@@ -24,3 +24,13 @@ it('trims the file after clearing it', () => {
 
   expect(calls).toEqual(['clearAll', 'trim']);
 });
+
+it('throws when MMKV does not remove a key', () => {
+  const libraries = createFakeLibraries();
+  libraries.mmkv.set('jobs', '[]');
+  libraries.mmkv.remove = () => false;
+
+  expect(() => createKeyValueStore(libraries).removeKey('jobs')).toThrow(
+    'Failed to remove key "jobs"',
+  );
+});

@@ -14,7 +14,13 @@ export function createKeyValueStore({ createMMKV }) {
     getString: key => getInstance().getString(key),
     getKeys: () => getInstance().getAllKeys(),
     setString: (key, value) => getInstance().set(key, value),
-    removeKey: key => getInstance().remove(key),
+    removeKey(key) {
+      // `remove` returns false for a failure and for a missing key alike.
+      getInstance().remove(key);
+      if (getInstance().getString(key) !== undefined) {
+        throw new Error(`Failed to remove key "${key}"`);
+      }
+    },
     removeAllKeys() {
       getInstance().clearAll();
       getInstance().trim();

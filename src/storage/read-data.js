@@ -4,19 +4,30 @@ import {
   listUnreadableTables,
   storeRecoveryCopy,
 } from './recovery-keys';
+import { rollBackJournal } from './rollback-journal';
 import {
   convertTablesToData,
   FORMAT_VERSION,
   FORMAT_VERSION_KEY,
+  parseArray,
 } from './tables';
 
-function parseArray(rawText) {
-  try {
-    const value = JSON.parse(rawText);
-    return Array.isArray(value) ? value : null;
-  } catch {
-    return null;
-  }
+/** Keeps the valid records, and of those with the same primary key the first. */
+function filterValidRecords(records, tableName) {
+  const isValid = RECORD_VALIDATORS[tableName];
+  const keyField = tableName === 'inkTiers' ? 'level' : 'id';
+  const primaryKeys = new Set();
+  return records.filter(record => {
+    if (
+      record === null ||
+      !isValid(record) ||
+      primaryKeys.has(record[keyField])
+    ) {
+      return false;
+    }
+    primaryKeys.add(record[keyField]);
+    return true;
+  });
 }
 
 /** Returns the table's valid records, or undefined when it has no key. */
@@ -25,11 +36,8 @@ function readTable(keyValueStore, tableName) {
   if (rawText === undefined) {
     return undefined;
   }
-  const isValid = RECORD_VALIDATORS[tableName];
   const records = parseArray(rawText);
-  const validRecords = (records ?? []).filter(
-    record => record !== null && isValid(record),
-  );
+  const validRecords = filterValidRecords(records ?? [], tableName);
   if (validRecords.length !== records?.length) {
     storeRecoveryCopy(keyValueStore, tableName);
   }
@@ -42,10 +50,11 @@ export function hasNewerFormat(keyValueStore) {
 
 /**
  * Reads and validates every table, and returns `{ data, unreadableTables }`.
- * Throws when the store cannot be opened or a recovery copy cannot be written,
- * so that no later write replaces text that has no copy.
+ * Throws when the store cannot be opened, an interrupted write cannot be undone
+ * or a recovery copy cannot be written, so that no later write destroys data.
  */
 export function readData(keyValueStore) {
+  rollBackJournal(keyValueStore);
   const tables = {};
   for (const tableName of Object.keys(RECORD_VALIDATORS)) {
     tables[tableName] = readTable(keyValueStore, tableName);

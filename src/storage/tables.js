@@ -20,6 +20,16 @@ export const EMPTY_DATA = {
   unsavedPriceList: null,
 };
 
+/** Returns the JSON array in `rawText`, or null when it holds anything else. */
+export function parseArray(rawText) {
+  try {
+    const value = JSON.parse(rawText);
+    return Array.isArray(value) ? value : null;
+  } catch {
+    return null;
+  }
+}
+
 /** Builds the data from `tables`, which omits the tables that have no key. */
 export function convertTablesToData(tables) {
   const priceList = { ...EMPTY_PRICE_LIST, ...tables.priceList?.[0] };
@@ -44,7 +54,6 @@ function splitPriceList(priceList) {
     tables[group] = priceList[group];
     delete record[group];
   }
-  // The record is last: its id marks the first save as complete.
   return { ...tables, priceList: [record] };
 }
 

@@ -1,40 +1,45 @@
+import { closeJournal, openJournal, rollBackJournal } from './rollback-journal';
 import {
   convertDataToTables,
   FORMAT_VERSION,
   FORMAT_VERSION_KEY,
 } from './tables';
 
-function restoreKeys(keyValueStore, backups) {
-  for (const { key, previousText } of backups.reverse()) {
-    if (previousText === undefined) {
-      keyValueStore.removeKey(key);
-    } else {
-      keyValueStore.setString(key, previousText);
-    }
-  }
-}
-
-/**
- * Writes the properties of `changes` in their order. MMKV has no transactions,
- * so after a failed write this restores the keys already written and rethrows.
- */
-export function writeData(keyValueStore, changes) {
+/** Lists `{ key, text, previousText }` for each key whose text `changes` alters. */
+function listWrites(keyValueStore, changes) {
   const values = {
     [FORMAT_VERSION_KEY]: FORMAT_VERSION,
     ...convertDataToTables(changes),
   };
-  const backups = [];
+  return Object.entries(values)
+    .map(([key, value]) => ({
+      key,
+      text: JSON.stringify(value),
+      previousText: keyValueStore.getString(key),
+    }))
+    .filter(({ text, previousText }) => text !== previousText);
+}
+
+/**
+ * Writes all the properties of `changes`, or none and throws. A rollback that
+ * fails or never runs is completed by the next write or launch.
+ */
+export function writeData(keyValueStore, changes) {
+  rollBackJournal(keyValueStore);
+  const writes = listWrites(keyValueStore, changes);
+  const needsJournal = writes.length > 1;
   try {
-    for (const [key, value] of Object.entries(values)) {
-      const text = JSON.stringify(value);
-      const previousText = keyValueStore.getString(key);
-      if (text !== previousText) {
-        keyValueStore.setString(key, text);
-        backups.push({ key, previousText });
-      }
+    if (needsJournal) {
+      openJournal(keyValueStore, writes);
+    }
+    for (const { key, text } of writes) {
+      keyValueStore.setString(key, text);
+    }
+    if (needsJournal) {
+      closeJournal(keyValueStore);
     }
   } catch (error) {
-    restoreKeys(keyValueStore, backups);
+    rollBackJournal(keyValueStore);
     throw error;
   }
 }

@@ -4,9 +4,8 @@ import { mergeData, selectData } from './data-slice';
 import { showMessage } from './session-slice';
 
 /**
- * Writes the properties of `changes` that differ from the store's, in their
- * order, and then updates the store. Throws if a write fails. List referenced
- * records before those that refer to them, and deletions in reverse.
+ * Writes the properties of `changes` that differ from the store's, and then
+ * updates the store. Throws, with nothing changed, if a write fails.
  */
 export const writeChanges = changes => (dispatch, getState, services) => {
   const data = selectData(getState());
