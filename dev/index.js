@@ -4,6 +4,7 @@ import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import { name as appName } from '../app.json';
 import { createServices } from '../src/services/create-services';
 import { showPhoneFrame } from './phone-frame';
+import { addPressTimestamps } from './stand-ins/press-timestamps';
 
 const MIN_FRAMED_WINDOW_WIDTH = 760;
 
@@ -33,6 +34,7 @@ if (
 } else {
   const services = await createBrowserServices();
   const { App } = await import('../src/App');
+  addPressTimestamps();
   AppRegistry.registerComponent(appName, () => () => (
     <App services={services} />
   ));

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AppState, StatusBar } from 'react-native';
 import { ThemeProvider } from '@react-native-material/core';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -9,12 +9,14 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider, useDispatch, useSelector } from 'react-redux';
 import { FailureView } from './components/FailureView';
+import { LastPressContext } from './components/hooks/use-double-tap-filter';
 import { ServicesContext } from './components/hooks/use-services';
 import { materialTheme } from './components/material-theme';
 import { OverlayProvider } from './components/overlays/OverlayProvider';
 import { Navigator } from './screens/Navigator';
 import { createStore } from './store/create-store';
 import {
+  closeEditorsAfterCrash,
   loadData,
   refreshToday,
   storeUnsavedEdits,
@@ -54,6 +56,7 @@ function AppContent() {
 
 export function App({ services }) {
   const [store] = useState(() => createStore(services));
+  const lastPressRef = useRef(null);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -61,9 +64,14 @@ export function App({ services }) {
           <ServicesContext value={services}>
             <Provider store={store}>
               <StatusBar barStyle="light-content" />
-              <ErrorBoundary FallbackComponent={CrashView}>
-                <AppContent />
-              </ErrorBoundary>
+              <LastPressContext value={lastPressRef}>
+                <ErrorBoundary
+                  FallbackComponent={CrashView}
+                  onError={() => store.dispatch(closeEditorsAfterCrash())}
+                >
+                  <AppContent />
+                </ErrorBoundary>
+              </LastPressContext>
             </Provider>
           </ServicesContext>
         </ThemeProvider>

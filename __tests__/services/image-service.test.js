@@ -69,3 +69,19 @@ it('rejects for a missing file, which Skia would wait on for ever', async () => 
     'No file at relativePath "missing.png"',
   );
 });
+
+it("removes the resizer's leftover output and no other cache file", async () => {
+  for (const name of [
+    '0F8FAD5B-D9CB-469F-A165-70867728950E.png',
+    'other.png',
+  ]) {
+    libraries.fileSystem.entries.set(`/caches/${name}`, new Uint8Array(1));
+  }
+
+  await images.removeTemporaryCopies();
+
+  expect(listStoredFiles(libraries)).toEqual([
+    SOURCE_PATH,
+    '/caches/other.png',
+  ]);
+});

@@ -58,7 +58,7 @@ it('converts the picked URL to a path', async () => {
   });
 });
 
-it.each([IOS_COPY_NAME, ANDROID_COPY_NAME, undefined])(
+it.each([IOS_COPY_NAME, ANDROID_COPY_NAME, '1000000034.png', undefined])(
   'reports no file name for %s',
   async fileName => {
     const assets = [{ uri: 'file:///tmp/copy.png', fileName }];

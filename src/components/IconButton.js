@@ -3,6 +3,7 @@ import { radii } from '../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+/** Every press counts, because a stepper is tapped in quick succession. */
 export function IconButton({
   icon,
   label,
@@ -16,6 +17,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={disabled}
+      isRepeatable
       style={[styles.button, style]}
       {...props}
     >

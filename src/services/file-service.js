@@ -10,11 +10,25 @@ export function createFileService({ fileSystem, getFileUrl }) {
     return size;
   }
 
+  /** Lists the entry names of a directory; a missing directory has none. */
+  async function listNames(path) {
+    return (await fileSystem.exists(path)) ? fileSystem.readdir(path) : [];
+  }
+
+  /** Removes a file or a directory tree; a missing path is not an error. */
+  async function removePath(path) {
+    if (await fileSystem.exists(path)) {
+      await fileSystem.unlink(path);
+    }
+  }
+
   return {
     cacheDirectory: fileSystem.CachesDirectoryPath,
     temporaryDirectory: fileSystem.TemporaryDirectoryPath.replace(/\/$/, ''),
     getDocumentPath,
     getByteCount,
+    listNames,
+    removePath,
     getUrl: getFileUrl,
     getDocumentUrl: relativePath => getFileUrl(getDocumentPath(relativePath)),
     getPathFromUrl: url => decodeURIComponent(url.replace(/^file:\/\//, '')),
@@ -35,15 +49,12 @@ export function createFileService({ fileSystem, getFileUrl }) {
         : atob(await fileSystem.read(path, byteCount, 0, 'base64'));
     },
 
-    /** Lists the entry names of a directory; a missing directory has none. */
-    async listNames(path) {
-      return (await fileSystem.exists(path)) ? fileSystem.readdir(path) : [];
-    },
-
-    /** Removes a file or a directory tree; a missing path is not an error. */
-    async removePath(path) {
-      if (await fileSystem.exists(path)) {
-        await fileSystem.unlink(path);
+    /** Removes the entries of `directory` whose name matches `namePattern`. */
+    async removeMatchingEntries(directory, namePattern) {
+      for (const name of await listNames(directory)) {
+        if (namePattern.test(name)) {
+          await removePath(`${directory}/${name}`);
+        }
       }
     },
   };

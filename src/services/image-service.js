@@ -4,6 +4,8 @@ const DEFAULT_OUTPUT_PATH = null;
 const KEEPS_METADATA = false;
 // The default mode, 'contain', rounds the short side of a 20,000 x 4 px image to 0 px.
 const RESIZE_OPTIONS = { mode: 'stretch' };
+// The resizer writes <UUID>.jpg or .png on iOS and <uuid>.JPEG or .PNG on Android.
+const RESIZED_FILE_NAME = /^[0-9a-f-]{36}\.(jpe?g|png)$/i;
 
 /** Adapter over Image.getSize, the image resizer and Skia's file loader. */
 export function createImageService(
@@ -36,6 +38,10 @@ export function createImageService(
         await files.removePath(path);
       }
     },
+
+    /** Removes the resizer's output that an interruption left unmoved. */
+    removeTemporaryCopies: () =>
+      files.removeMatchingEntries(files.cacheDirectory, RESIZED_FILE_NAME),
 
     /** Loads the encoded bytes of a stored image as SkData. */
     async loadEncodedData(relativePath) {

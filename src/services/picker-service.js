@@ -12,6 +12,15 @@ const PICKER_OPTIONS = {
 const GENERATED_FILE_NAME =
   /^(rn_image_picker_lib_temp_|[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}\.)/i;
 
+// Android's photo picker reports a media id, such as 1000000034.png, as the name.
+const MEDIA_ID_FILE_NAME = /^\d+\.\w+$/;
+
+function isUserFileName(fileName) {
+  return (
+    !GENERATED_FILE_NAME.test(fileName) && !MEDIA_ID_FILE_NAME.test(fileName)
+  );
+}
+
 export function createPickerService({ launchImageLibrary, linking }, files) {
   return {
     /**
@@ -36,20 +45,16 @@ export function createPickerService({ launchImageLibrary, linking }, files) {
       return {
         status: 'picked',
         path: files.getPathFromUrl(uri),
-        fileName:
-          !fileName || GENERATED_FILE_NAME.test(fileName) ? '' : fileName,
+        fileName: fileName && isUserFileName(fileName) ? fileName : '',
       };
     },
 
     /** Removes the picker's copies. On Android the temporary directory is the cache. */
-    async removeTemporaryCopies() {
-      const names = await files.listNames(files.temporaryDirectory);
-      for (const name of names.filter(entry =>
-        GENERATED_FILE_NAME.test(entry),
-      )) {
-        await files.removePath(`${files.temporaryDirectory}/${name}`);
-      }
-    },
+    removeTemporaryCopies: () =>
+      files.removeMatchingEntries(
+        files.temporaryDirectory,
+        GENERATED_FILE_NAME,
+      ),
 
     /** Opens the app's page in the system settings. Can reject. */
     openSettings: () => linking.openSettings(),

@@ -115,3 +115,10 @@ export function removeDesignFiles(files, designId) {
 export function removeAllDesignFiles(files) {
   return files.removePath(files.getDocumentPath(DESIGNS_DIRECTORY));
 }
+
+/** Removes the copies of designs that the picker and the resizer have left. */
+export async function removeTemporaryCopies({ picker, images }) {
+  // In sequence, because on Android both use the same directory.
+  await picker.removeTemporaryCopies();
+  await images.removeTemporaryCopies();
+}

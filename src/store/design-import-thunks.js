@@ -1,4 +1,7 @@
-import { importDesignFile } from '../storage/design-files';
+import {
+  importDesignFile,
+  removeTemporaryCopies,
+} from '../storage/design-files';
 import {
   finishImport,
   resetCandidates,
@@ -32,6 +35,20 @@ async function pickDesign(services, designId) {
   };
 }
 
+/** Deletes the files that finished or interrupted imports have left. */
+export const cleanUpImports = () => async (dispatch, getState, services) => {
+  await dispatch(cleanUpDesigns());
+  // A running import needs its temporary copies, and cleans up when it ends.
+  if (selectIsImporting(getState())) {
+    return;
+  }
+  try {
+    await removeTemporaryCopies(services);
+  } catch {
+    // The next import or launch repeats the removal.
+  }
+};
+
 /** Opens the picker and makes the chosen image the candidate for `side`. */
 export const chooseDesign = side => async (dispatch, getState, services) => {
   if (selectIsImporting(getState())) {
@@ -41,13 +58,7 @@ export const chooseDesign = side => async (dispatch, getState, services) => {
   dispatch(startImport(designId));
   const outcome = await pickDesign(services, designId);
   dispatch(finishImport({ designId, side, ...outcome }));
-
-  // A newer import still needs its temporary copy, and removes both when it ends.
-  // A failed removal is also repeated by the next import.
-  await Promise.allSettled([
-    !selectIsImporting(getState()) && services.picker.removeTemporaryCopies(),
-    dispatch(cleanUpDesigns()),
-  ]);
+  await dispatch(cleanUpImports());
 };
 
 /** Drops the candidates and any import in progress, with their files. */

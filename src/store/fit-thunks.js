@@ -47,11 +47,16 @@ export const findMissingFileSides =
 /**
  * Attaches the candidates, if any, and stores the working copy with a new report
  * for each side. Resolves to `{ isChecked, failedSides, missingFileSides }`, or to
- * null when the job could not be stored.
+ * null when the job was not stored.
  */
 export const checkJob = () => async (dispatch, getState) => {
+  const job = selectWorkingJob(getState());
   const missingFileSides = await dispatch(findMissingFileSides());
   const state = getState();
+  // The job was stored, discarded or replaced while its files were looked up.
+  if (selectWorkingJob(state) !== job) {
+    return null;
+  }
   const fits = selectFitsWithDesign(state);
   const candidateFits = fits.filter(fit => fit.isCandidate);
   const failedSides = getSides(fits.filter(fit => hasFailure(fit.result)));

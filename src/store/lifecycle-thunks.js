@@ -1,7 +1,7 @@
 import moment from 'moment';
 import { ISO_DATE_FORMAT } from '../domain/format/format-date';
-import { addJobChanges } from '../domain/jobs/reconcile-data';
-import { upsertById } from '../domain/records';
+import { addJobChanges, addStatusChanges } from '../domain/jobs/reconcile-data';
+import { removeById, upsertById } from '../domain/records';
 import { hasNewerFormat, readData } from '../storage/read-data';
 import { removeRecoveryCopies } from '../storage/recovery-keys';
 import { writeData } from '../storage/write-data';
@@ -9,9 +9,12 @@ import { commonStrings } from '../strings/common';
 import { cleanUpDesigns } from './clean-up-designs';
 import { commitChanges } from './commit-data';
 import { mergeData, selectData, selectUnsavedJobs } from './data-slice';
+import { cleanUpImports } from './design-import-thunks';
+import { clearJobEditor } from './job-editor-slice';
 import {
   selectHasUnsavedPriceList,
   selectPriceListEdit,
+  setPriceListEdit,
 } from './price-list-editor-slice';
 import {
   setStorageStatus,
@@ -19,20 +22,24 @@ import {
   setUnreadableTables,
   showMessage,
 } from './session-slice';
-import { selectHasUnsavedJob, selectWorkingJob } from './working-job-selectors';
+import {
+  selectBaselineJob,
+  selectHasUnsavedJob,
+  selectWorkingJob,
+} from './working-job-selectors';
 
 export const refreshToday = () => setToday(moment().format(ISO_DATE_FORMAT));
 
-/** Completes what an interrupted save or delete left undone. */
-const repairData = () => (dispatch, getState) => {
-  const changes = addJobChanges(selectData(getState()), {});
-  if (dispatch(commitChanges(changes))) {
-    dispatch(cleanUpDesigns());
-  } else {
-    // The screens still need consistent jobs; the next launch repeats the repair.
+/** Commits `changes` that the screens need even when they cannot be written. */
+const applyChanges = changes => dispatch => {
+  if (!dispatch(commitChanges(changes))) {
     dispatch(mergeData(changes));
   }
 };
+
+/** Makes the jobs consistent with the other tables. */
+const repairJobs = () => (dispatch, getState) =>
+  dispatch(applyChanges(addJobChanges(selectData(getState()), {})));
 
 /** Loads the stored data at launch and sets the storage status. */
 export const loadData =
@@ -52,8 +59,11 @@ export const loadData =
     dispatch(mergeData(result.data));
     dispatch(setUnreadableTables(result.unreadableTables));
     if (result.unreadableTables.length === 0) {
-      dispatch(repairData());
+      dispatch(repairJobs());
+    } else {
+      dispatch(mergeData(addStatusChanges(result.data, {})));
     }
+    dispatch(cleanUpImports());
     dispatch(setStorageStatus('ready'));
   };
 
@@ -69,21 +79,37 @@ export const discardUnreadableData =
       return;
     }
     dispatch(setUnreadableTables([]));
-    dispatch(repairData());
+    dispatch(repairJobs());
+    dispatch(cleanUpDesigns());
   };
+
+/** Returns the tables of unsaved edits as the editors now have them. */
+function getUnsavedChanges(state) {
+  const changes = {};
+  const job = selectWorkingJob(state);
+  // Edits that were undone by hand leave a copy that equals its baseline.
+  if (job !== selectBaselineJob(state)) {
+    changes.unsavedJobs = selectHasUnsavedJob(state)
+      ? upsertById(selectUnsavedJobs(state), job)
+      : removeById(selectUnsavedJobs(state), job.id);
+  }
+  const priceListEdit = selectPriceListEdit(state);
+  if (priceListEdit) {
+    changes.unsavedPriceList = selectHasUnsavedPriceList(state)
+      ? priceListEdit
+      : null;
+  }
+  return changes;
+}
 
 /** Stores the editors' unsaved edits, for the next launch to offer. */
 export const storeUnsavedEdits = () => (dispatch, getState) => {
-  const state = getState();
-  const changes = {};
-  if (selectHasUnsavedJob(state)) {
-    changes.unsavedJobs = upsertById(
-      selectUnsavedJobs(state),
-      selectWorkingJob(state),
-    );
-  }
-  if (selectHasUnsavedPriceList(state)) {
-    changes.unsavedPriceList = selectPriceListEdit(state);
-  }
-  dispatch(commitChanges(changes));
+  dispatch(commitChanges(getUnsavedChanges(getState())));
+};
+
+/** Closes the editors after a crash has removed their screens. Home offers their edits. */
+export const closeEditorsAfterCrash = () => (dispatch, getState) => {
+  dispatch(applyChanges(getUnsavedChanges(getState())));
+  dispatch(clearJobEditor());
+  dispatch(setPriceListEdit(null));
 };

@@ -1,5 +1,11 @@
-import { addJobChanges, countDemotedJobs } from '../domain/jobs/reconcile-data';
-import { removeAllDesignFiles } from '../storage/design-files';
+import {
+  addStatusChanges,
+  countDemotedJobs,
+} from '../domain/jobs/reconcile-data';
+import {
+  removeAllDesignFiles,
+  removeTemporaryCopies,
+} from '../storage/design-files';
 import { commitChanges } from './commit-data';
 import { resetData, selectData } from './data-slice';
 
@@ -11,19 +17,18 @@ export const getDemotedJobCount = changes => (dispatch, getState) =>
 export const saveSettings = changes => (dispatch, getState) => {
   const data = selectData(getState());
   const settings = { ...data.settings, ...changes };
-  return dispatch(commitChanges(addJobChanges(data, { settings })));
+  return dispatch(commitChanges(addStatusChanges(data, { settings })));
 };
 
 /** Removes every key and file. Resolves to whether everything was removed. */
 export const deleteAllData = () => async (dispatch, getState, services) => {
   try {
+    // Exports go first: the launch clean-up completes every other step.
+    await services.share.removeExports();
     services.keyValueStore.removeAllKeys();
     dispatch(resetData());
-    await Promise.all([
-      removeAllDesignFiles(services.files),
-      services.share.removeExports(),
-      services.picker.removeTemporaryCopies(),
-    ]);
+    await removeAllDesignFiles(services.files);
+    await removeTemporaryCopies(services);
     return true;
   } catch {
     return false;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { Skia } from '@shopify/react-native-skia';
 import { fonts } from '../../src/theme';
@@ -24,7 +25,6 @@ export function createFakeLibraries() {
   const fileSystem = createFakeFileSystem();
   const getBytes = url =>
     fileSystem.entries.get(/^file:\/\/(.*)/.exec(url)?.[1]);
-  let resizedImageCount = 0;
 
   async function getImageSize(url) {
     const image = decodeImageBytes(getBytes(url));
@@ -37,7 +37,7 @@ export function createFakeLibraries() {
       canvas.scale(widthPx / image.width(), heightPx / image.height());
       canvas.drawImage(image, 0, 0);
     }
-    const path = `/caches/resized-${resizedImageCount++}.${format}`;
+    const path = `/caches/${randomUUID()}.${format}`;
     fileSystem.entries.set(
       path,
       createImageBytes({

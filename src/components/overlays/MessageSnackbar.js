@@ -1,5 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Snackbar } from '@react-native-material/core';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
@@ -28,27 +33,32 @@ export function MessageSnackbar() {
   }, [dispatch, message]);
 
   return (
-    message && (
-      <View
-        style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
-      >
-        <Snackbar
-          message={message.text}
-          style={styles.snackbar}
-          testID="snackbar"
-        />
-      </View>
-    )
+    // Mounted without a message too, or it would miss a keyboard already open.
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[StyleSheet.absoluteFill, styles.layer]}
+      testID="snackbar-layer"
+    >
+      {message && (
+        <View
+          style={[
+            styles.container,
+            { marginBottom: insets.bottom + BOTTOM_OFFSET },
+          ]}
+        >
+          <Snackbar
+            message={message.text}
+            style={styles.snackbar}
+            testID="snackbar"
+          />
+        </View>
+      )}
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
+  layer: { justifyContent: 'flex-end', pointerEvents: 'none' },
+  container: { alignItems: 'center', marginHorizontal: spacing.lg },
   snackbar: { width: '100%', maxWidth: 480, backgroundColor: colors.text },
 });

@@ -23,6 +23,24 @@ export function addJobChanges(data, changes) {
   };
 }
 
+function copyStatuses(jobs, reconciledJobs) {
+  return jobs.every((job, index) => job.status === reconciledJobs[index].status)
+    ? jobs
+    : jobs.map((job, index) => ({
+        ...job,
+        status: reconciledJobs[index].status,
+      }));
+}
+
+/**
+ * Returns `changes` followed by the saved jobs, of which only statuses change.
+ * The jobs keep their references, which may point into an unreadable table.
+ */
+export function addStatusChanges(data, changes) {
+  const reconciledJobs = reconcileJobs(data.jobs, { ...data, ...changes });
+  return { ...changes, jobs: copyStatuses(data.jobs, reconciledJobs) };
+}
+
 /** Counts the checked and ready jobs that `changes` would return to draft. */
 export function countDemotedJobs(data, changes) {
   const { jobs } = addJobChanges(data, changes);

@@ -14,6 +14,7 @@ export function QuantityPager({ value, onChange }) {
       {previousWindow.startIndex < value.startIndex && (
         <Button
           variant="link"
+          isRepeatable
           icon="minus"
           label={compareStrings.fewerCopies}
           onPress={() => onChange(previousWindow)}
@@ -22,6 +23,7 @@ export function QuantityPager({ value, onChange }) {
       {nextWindow.startIndex > value.startIndex && (
         <Button
           variant="link"
+          isRepeatable
           icon="plus"
           label={compareStrings.moreCopies}
           onPress={() => onChange(nextWindow)}
