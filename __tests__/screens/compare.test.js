@@ -83,6 +83,24 @@ describe('rows', () => {
     expect(getTotalText()).toBe('€130.00');
   });
 
+  it('moves to the quantities that a much larger budget buys', async () => {
+    await renderCompare();
+
+    await typeText('Budget', '400');
+
+    expect(getRowTitles()).toContain('3,250 copies');
+  });
+
+  it('offers the on-time speed while every quantity is late', async () => {
+    await renderCompare();
+    await selectDeadline(/^Monday 18 January/);
+
+    await pressButton('Use Express (+€65.00)');
+
+    expect(getTotalText()).toBe('€195.00');
+    expect(screen.queryByText('Late')).toBeNull();
+  });
+
   it('scales the bars and the budget mark to the highest total', async () => {
     // The highest total is then 250.00, for 2,000 copies.
     await renderCompare({

@@ -50,6 +50,8 @@ export const compareStrings = {
   samePrice: 'Same price',
   overBudget: 'Over budget',
   late: 'Late',
+  lateRows: (tierLabel, date) =>
+    `The prices below are for ${tierLabel}, which is not ready until ${date}.`,
   fewerCopies: 'Fewer copies',
   moreCopies: 'More copies',
   noPriceTitle: 'Nothing to compare yet',

@@ -10,12 +10,25 @@ function clampStartIndex(index) {
   return Math.max(0, Math.min(index, QUANTITY_STEPS.length - STEP_COUNT));
 }
 
+function getSteps(startIndex) {
+  return QUANTITY_STEPS.slice(startIndex, startIndex + STEP_COUNT);
+}
+
 export function createQuantityWindow(exactQuantity) {
   const stepIndex = Math.ceil(getQuantityStepIndex(exactQuantity));
   return {
     startIndex: clampStartIndex(stepIndex - LEADING_STEP_COUNT),
     exactQuantity,
   };
+}
+
+/** Returns the window around `quantity`, or around `maxQuantity` if it lies outside that one. */
+export function createBudgetWindow(quantity, maxQuantity) {
+  const quantityWindow = createQuantityWindow(quantity);
+  const steps = getSteps(quantityWindow.startIndex);
+  return maxQuantity >= steps[0] && maxQuantity <= steps.at(-1)
+    ? quantityWindow
+    : createQuantityWindow(maxQuantity);
 }
 
 /** Moves the window down (`direction` -1) or up (1), overlapping by one step. */
@@ -28,7 +41,7 @@ export function shiftQuantityWindow({ startIndex, exactQuantity }, direction) {
 
 /** Lists the window's quantities in order, with the discount steps among them. */
 export function getWindowQuantities({ startIndex, exactQuantity }, priceList) {
-  const steps = QUANTITY_STEPS.slice(startIndex, startIndex + STEP_COUNT);
+  const steps = getSteps(startIndex);
   const otherQuantities = [
     exactQuantity,
     ...priceList.quantityDiscounts.map(discount => discount.minQuantity),

@@ -13,19 +13,18 @@ import { BestOfferCard } from './BestOfferCard';
 import { ComparisonRow } from './ComparisonRow';
 import { ConstraintsCard } from './ConstraintsCard';
 import { DIMENSIONS, getMaxTotal } from './dimensions';
+import { LateNotice } from './LateNotice';
 import { QuantityPager } from './QuantityPager';
 import { useComparison } from './use-comparison';
+import { useQuantityWindow } from './use-quantity-window';
 
 export function ComparisonList() {
   const dispatch = useDispatch();
   const form = useForm();
   const comparison = useComparison({ isBudgetInvalid: form.hasInvalidField });
-  const { job, priceList, budget, deadline } = comparison;
+  const { priceList, budget, deadline } = comparison;
   const [dimensionName, setDimensionName] = useState('quantity');
-  // Not derived from the job's quantity, so that a tapped row stays where it is.
-  const [quantityWindow, setQuantityWindow] = useState(() =>
-    createQuantityWindow(job.quantity),
-  );
+  const [quantityWindow, setQuantityWindow] = useQuantityWindow(comparison);
   const dimension = DIMENSIONS[dimensionName];
   const items = useMemo(
     () => dimension.getItems(priceList, quantityWindow),
@@ -77,6 +76,7 @@ export function ComparisonList() {
         value={dimensionName}
         onChange={setDimensionName}
       />
+      {dimensionName !== 'speed' && <LateNotice comparison={comparison} />}
     </>
   );
 
