@@ -12,7 +12,7 @@ appId: app.quoin
 - inputText: '1000'
 - assertVisible:
     id: price-total
-    text: €85.00
+    text: '\D+85\.00'
 
 # The keyboard is still open, and must not cover Save.
 - tapOn:
@@ -29,4 +29,4 @@ appId: app.quoin
     text: Spring
 - assertVisible:
     id: price-total
-    text: €85.00
+    text: '\D+85\.00'

@@ -1,4 +1,5 @@
 # From a fresh install to the Calculator, with the metric sample prices.
+# Their currency follows the device's region, so totals are matched without its symbol.
 appId: app.quoin
 ---
 - launchApp:
@@ -14,4 +15,4 @@ appId: app.quoin
     id: new-job-button
 - assertVisible:
     id: price-total
-    text: €17.50
+    text: '\D+17\.50'

@@ -22,12 +22,16 @@ export const selectPriceListEdit = state => state.priceListEditor;
 export const selectWorkingPriceList = state =>
   state.priceListEditor?.priceList ?? selectPriceList(state);
 
+/** Selects the settings that saving the editor's sample changes, if it has one. */
+export const selectSampleSettings = state =>
+  SAMPLE_SETTINGS_BY_REGION[state.priceListEditor?.sampleRegion];
+
 /** Selects the settings as they will be once the working price list is saved. */
 export const selectWorkingSettings = createSelector(
-  [selectSettings, state => state.priceListEditor?.sampleRegion],
-  (settings, sampleRegion) => ({
+  [selectSettings, selectSampleSettings],
+  (settings, sampleSettings) => ({
     ...settings,
-    ...SAMPLE_SETTINGS_BY_REGION[sampleRegion],
+    ...sampleSettings,
   }),
 );
 

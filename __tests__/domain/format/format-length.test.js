@@ -17,3 +17,9 @@ it('formats dimensions with one unit', () => {
     '8.5 × 11 in',
   );
 });
+
+it('does not group the digits of a dimension', () => {
+  expect(formatDimensions({ widthMm: 841, heightMm: 1189 }, 'mm')).toBe(
+    '841 × 1189 mm',
+  );
+});

@@ -26,3 +26,24 @@ export function isCurrencyCode(code) {
 export function getCurrency(code) {
   return currenciesByCode.get(code);
 }
+
+// Accounting units and parallel codes that sort before their country's currency.
+const SECONDARY_CODES = ['CHE', 'CLF', 'CUC', 'UYI', 'VED'];
+
+/**
+ * Returns the currency code for the region of a BCP 47 `locale`. An ISO 4217 code
+ * starts with its country's code. Without such a code, as in the euro area, the
+ * result is EUR.
+ */
+export function getLocaleCurrency(locale) {
+  const region = locale.split('-').find(subtag => /^[A-Z]{2}$/.test(subtag));
+  const currency = CURRENCIES.find(
+    ({ code }) =>
+      code.slice(0, 2) === region && !SECONDARY_CODES.includes(code),
+  );
+  return currency?.code ?? 'EUR';
+}
+
+export const DEVICE_CURRENCY = getLocaleCurrency(
+  new Intl.NumberFormat().resolvedOptions().locale,
+);

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { formatNumber } from './format-number';
+import { formatEditableNumber, formatNumber } from './format-number';
 
 export const MM_PER_INCH = 25.4;
 export const UNITS = ['mm', 'in'];
@@ -21,7 +21,9 @@ export function formatLength(lengthMm, units) {
   return `${formatNumber(convertLength(lengthMm, units))} ${units}`;
 }
 
+/** Formats "841 × 1189 mm", ungrouped because "1.189 mm" reads as a fraction. */
 export function formatDimensions({ widthMm, heightMm }, units) {
-  const widthText = formatNumber(convertLength(widthMm, units));
-  return `${widthText} × ${formatLength(heightMm, units)}`;
+  const formatSide = lengthMm =>
+    formatEditableNumber(convertLength(lengthMm, units));
+  return `${formatSide(widthMm)} × ${formatSide(heightMm)} ${units}`;
 }

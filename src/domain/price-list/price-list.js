@@ -1,3 +1,4 @@
+import { DEVICE_CURRENCY } from '../format/currencies';
 import { DEFAULT_INK_TIERS } from '../ink/ink-tiers';
 
 export const OPTION_GROUPS = [
@@ -33,7 +34,7 @@ export const FINISH_KINDS = [
 /** The price list before the first save, which gives it an `id`. */
 export const EMPTY_PRICE_LIST = {
   id: null,
-  currency: 'EUR',
+  currency: DEVICE_CURRENCY,
   setupFee: 0,
   updatedAt: null,
   isSample: false,

@@ -1,3 +1,4 @@
+import { DEVICE_CURRENCY } from '../format/currencies';
 import { DEFAULT_INK_TIERS } from '../ink/ink-tiers';
 import { getPresets } from './presets';
 
@@ -25,9 +26,19 @@ const COMMON_PRICES = {
 
 const INK_SURCHARGES_PCT = { light: 0, medium: 10, heavy: 25 };
 
+const FOLD_CHARGES = [
+  { foldStyle: 'half-fold', perCopy: 0.01, flatFee: 5 },
+  { foldStyle: 'tri-fold', perCopy: 0.02, flatFee: 5 },
+  { foldStyle: 'z-fold', perCopy: 0.02, flatFee: 5 },
+  { foldStyle: 'gate-fold', perCopy: 0.03, flatFee: 10 },
+  { foldStyle: 'saddle-stitch', perCopy: 0.12, flatFee: 15 },
+  { foldStyle: 'perfect-bound', perCopy: 0.9, flatFee: 35 },
+];
+
+// `currencies` are those in which the figures are realistic, the default first.
 const SAMPLES_BY_REGION = {
   metric: {
-    currency: 'EUR',
+    currencies: ['EUR', 'GBP', 'CHF', 'AUD', 'NZD', 'SGD'],
     setupFee: 10,
     prices: {
       ...COMMON_PRICES,
@@ -54,7 +65,7 @@ const SAMPLES_BY_REGION = {
     },
   },
   us: {
-    currency: 'USD',
+    currencies: ['USD', 'CAD'],
     setupFee: 15,
     prices: {
       ...COMMON_PRICES,
@@ -88,14 +99,29 @@ const SAMPLES_BY_REGION = {
  * @param {string} options.region 'metric' or 'us'
  * @param {object} options.labels the label of each preset key
  * @param {function} options.createId returns a new option id
+ * @param {string} [options.preferredCurrency] used if the sample suits it
  */
-export function createSamplePriceList({ region, labels, createId }) {
-  const { currency, setupFee, prices } = SAMPLES_BY_REGION[region];
+export function createSamplePriceList({
+  region,
+  labels,
+  createId,
+  preferredCurrency = DEVICE_CURRENCY,
+}) {
+  const { currencies, setupFee, prices } = SAMPLES_BY_REGION[region];
+  const currency = currencies.includes(preferredCurrency)
+    ? preferredCurrency
+    : currencies[0];
   const inkTiers = DEFAULT_INK_TIERS.map(tier => ({
     ...tier,
     surchargePct: INK_SURCHARGES_PCT[tier.level],
   }));
-  const sample = { currency, setupFee, isSample: true, inkTiers };
+  const sample = {
+    currency,
+    setupFee,
+    isSample: true,
+    inkTiers,
+    foldCharges: FOLD_CHARGES,
+  };
   for (const [group, pricesByKey] of Object.entries(prices)) {
     const presets = getPresets(group);
     sample[group] = Object.entries(pricesByKey).map(([key, price]) => ({

@@ -30,11 +30,13 @@ import { spacing } from '../../theme';
 import { createFieldBinder } from './field-binder';
 import { SegmentedField } from './SegmentedField';
 import { TintField } from './TintField';
+import { UnitsField } from './UnitsField';
 import { useOptionGroup } from './use-option-group';
 
 function SizeFields({ bindField, isPriceFocused, currency, units }) {
   return (
     <>
+      <UnitsField />
       <FieldRow>
         <LengthField
           {...bindField('widthMm', strings.width)}
