@@ -14,7 +14,6 @@ export function BusinessDetailsRow() {
       detail={businessDetailsStrings.describeDetails(settings)}
       hasChevron
       onPress={() => navigation.navigate('BusinessDetails')}
-      testID="business-details-row"
     />
   );
 }

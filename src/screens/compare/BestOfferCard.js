@@ -56,7 +56,6 @@ function OfferSummary({ offer, caption, color, captionColor, onApply }) {
           aria-label={compareStrings.applyOffer(summary, tier.label)}
           variant="secondary"
           onPress={() => onApply(offer)}
-          testID="apply-offer-button"
         />
       )}
     </Row>

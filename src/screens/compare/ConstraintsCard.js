@@ -45,7 +45,6 @@ export function ConstraintsCard() {
             isOptional
             value={budget}
             onChange={value => dispatch(editConstraints({ budget: value }))}
-            testID="budget-field"
           />
         </Fill>
         <Fill style={{ minWidth: MIN_DEADLINE_WIDTH * fontScale }}>
@@ -55,7 +54,6 @@ export function ConstraintsCard() {
               deadline ? formatShortDate(deadline) : compareStrings.noDeadline
             }
             onPress={openSheet}
-            testID="deadline-field"
           />
         </Fill>
       </Row>

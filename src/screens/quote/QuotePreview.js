@@ -37,7 +37,7 @@ function TranscriptOverlay({ transcript }) {
 
 function TranscriptCard({ transcript }) {
   return (
-    <Card aria-hidden testID="quote-transcript">
+    <Card aria-hidden>
       {transcript.map((lines, index) => (
         <Text key={index}>{lines.join('\n')}</Text>
       ))}

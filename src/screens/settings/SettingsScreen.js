@@ -1,23 +1,17 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import isEqual from 'fast-deep-equal';
-import { useDispatch, useSelector } from 'react-redux';
-import { BottomBar } from '../../components/BottomBar';
+import { useDispatch } from 'react-redux';
 import { BusinessDetailsRow } from '../../components/BusinessDetailsRow';
-import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
-import { FormContext, useForm } from '../../components/fields/use-form';
+import { FormContext } from '../../components/fields/use-form';
 import { useDemotionConfirmation } from '../../components/hooks/use-demotion-confirmation';
-import { useUnsavedChangesPrompt } from '../../components/hooks/use-unsaved-changes-prompt';
+import { useSettingsForm } from '../../components/hooks/use-settings-form';
 import { ListRow } from '../../components/ListRow';
+import { SaveButtonBar } from '../../components/SaveButtonBar';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Heading } from '../../components/Text';
 import { UNITS } from '../../domain/format/format-length';
-import { selectSettings } from '../../store/data-slice';
-import { showMessage } from '../../store/session-slice';
 import { saveSettings } from '../../store/settings-thunks';
-import { commonStrings } from '../../strings/common';
 import { settingsStrings } from '../../strings/settings';
 import { spacing } from '../../theme';
 import { DataCard } from './DataCard';
@@ -25,29 +19,17 @@ import { FitSettingsCard } from './FitSettingsCard';
 
 export function SettingsScreen() {
   const dispatch = useDispatch();
-  const form = useForm();
-  const confirmDemotions = useDemotionConfirmation();
-  const savedSettings = useSelector(selectSettings);
   // Fit settings wait for Save, because storing one can return jobs to draft.
-  const [fitChanges, setFitChanges] = useState({});
-  const settings = { ...savedSettings, ...fitChanges };
-  const hasUnsavedChanges =
-    form.hasInvalidField || !isEqual(settings, savedSettings);
-
-  async function handleSave() {
-    const isSaved =
-      form.validateFields() &&
-      (await confirmDemotions({ settings })) &&
-      dispatch(saveSettings(fitChanges));
-    if (isSaved) {
-      dispatch(showMessage(settingsStrings.saved));
-    }
-    return isSaved;
-  }
-
-  const { leaveScreen } = useUnsavedChangesPrompt({
+  const {
+    form,
+    settings,
     hasUnsavedChanges,
-    onSave: handleSave,
+    editSettings,
+    saveEdits,
+    leaveScreen,
+  } = useSettingsForm({
+    savedMessage: settingsStrings.saved,
+    confirmChanges: useDemotionConfirmation(),
   });
 
   return (
@@ -67,10 +49,7 @@ export function SettingsScreen() {
         </ListCard>
         <Heading style={styles.heading}>{settingsStrings.fitCheck}</Heading>
         <FormContext value={form.registerInvalidField}>
-          <FitSettingsCard
-            settings={settings}
-            onChange={changes => setFitChanges({ ...fitChanges, ...changes })}
-          />
+          <FitSettingsCard settings={settings} onChange={editSettings} />
         </FormContext>
         <Heading style={styles.heading}>{settingsStrings.quotes}</Heading>
         <ListCard>
@@ -80,15 +59,7 @@ export function SettingsScreen() {
         <DataCard onDeleted={leaveScreen} />
       </ScrollBody>
       {hasUnsavedChanges && (
-        <BottomBar>
-          <Button
-            label={commonStrings.save}
-            icon="check"
-            variant={form.hasInvalidField ? 'blocked' : 'primary'}
-            onPress={handleSave}
-            style={styles.saveButton}
-          />
-        </BottomBar>
+        <SaveButtonBar isBlocked={form.hasInvalidField} onSave={saveEdits} />
       )}
     </Screen>
   );
@@ -97,5 +68,4 @@ export function SettingsScreen() {
 const styles = StyleSheet.create({
   units: { width: 150 },
   heading: { marginTop: spacing.xs, paddingHorizontal: spacing.xs },
-  saveButton: { flex: 1 },
 });

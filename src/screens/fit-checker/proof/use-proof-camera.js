@@ -32,7 +32,6 @@ export function useProofCamera(frame) {
       'worklet';
       camera.set(zoomCamera(camera.get(), frame, event));
     },
-    testID: 'proof-pinch',
   });
   const pan = usePanGesture({
     averageTouches: true,
@@ -40,7 +39,6 @@ export function useProofCamera(frame) {
       'worklet';
       camera.set(panCamera(camera.get(), frame, event));
     },
-    testID: 'proof-pan',
   });
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
@@ -50,7 +48,6 @@ export function useProofCamera(frame) {
       const target = toggleCameraZoom(camera.get(), frame, event);
       camera.set(withTiming(target, ZOOM_TIMING));
     },
-    testID: 'proof-double-tap',
   });
 
   return {

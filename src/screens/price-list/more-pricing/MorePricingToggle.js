@@ -19,7 +19,6 @@ export function MorePricingToggle({ isExpanded, onPress }) {
         detail={shopPricingStrings.summary(priceList)}
         leading={<Icon name="tune-variant" />}
         onPress={onPress}
-        testID="more-pricing-button"
       >
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
       </ListRow>
