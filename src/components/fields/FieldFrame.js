@@ -12,12 +12,12 @@ export function FieldFrame({ label, error, notice, hint, children }) {
       {label && <Caption>{label}</Caption>}
       {children}
       {error && (
-        <Caption role="alert" aria-live="polite" color="fail">
+        <Caption role="alert" accessibilityLiveRegion="polite" color="fail">
           {error}
         </Caption>
       )}
       {notice && (
-        <Caption role="alert" aria-live="polite" color="warn">
+        <Caption role="alert" accessibilityLiveRegion="polite" color="warn">
           {notice}
         </Caption>
       )}

@@ -8,7 +8,7 @@ export function ImportProgress() {
   return (
     <Row style={styles.pill}>
       <ActivityIndicator aria-hidden color={colors.onPrimary} />
-      <Text color="onPrimary" aria-live="polite">
+      <Text color="onPrimary" accessibilityLiveRegion="polite">
         {fitCheckerStrings.readingDesign}
       </Text>
     </Row>

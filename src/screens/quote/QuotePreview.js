@@ -63,7 +63,8 @@ export function QuotePreview({ content, blocks }) {
     return (
       <View style={[styles.page, styles.emptyPage]}>
         <ActivityIndicator
-          aria-label={quoteStrings.preparing}
+          accessible
+          accessibilityLabel={quoteStrings.preparing}
           color={colors.primary}
         />
       </View>
