@@ -77,9 +77,12 @@ export const typography = {
   badge: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
 };
 
+/** Large type grows less than body text, to about 32 pt, so that its words fit. */
+export const fontScaleLimits = { total: 1.1, display: 1.4, title: 1.6 };
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
-export const radii = { field: 10, card: 15, sheet: 20, pill: 999 };
+export const radii = { field: 10, card: 15, sheet: 20, button: 28, pill: 999 };
 
 export const shadows = {
   control: '0 1px 4px rgba(20, 35, 58, 0.25)',
@@ -89,9 +92,11 @@ export const shadows = {
 
 export const metrics = {
   touchTarget: 44,
-  readableWidth: 640,
+  readableWidth: 704,
   // From this window width, previews sit beside their controls.
   wideWindowWidth: 760,
+  // Below this window height, pictures shrink to leave room for the controls.
+  shortWindowHeight: 640,
   // Limit on text scaling in pinned bars, which would otherwise fill the screen.
   barFontScaleLimit: 1.4,
 };

@@ -2,10 +2,18 @@ import { StyleSheet, View } from 'react-native';
 import { Surface } from '@react-native-material/core';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { metrics, radii, shadows, spacing } from '../theme';
+import { useIsWideWindow } from './hooks/use-is-wide-window';
+import { Row } from './Row';
+import { PinnedTextScope } from './Text';
 
-/** The bar pinned under a screen's content. Its children sit side by side. */
-export function BottomBar({ children }) {
+/**
+ * The bar pinned under a screen's content. Its children sit side by side under
+ * `header`. With `spansColumns`, it is as wide as a wide window's two columns.
+ */
+export function BottomBar({ header, spansColumns, children }) {
   const insets = useSafeAreaInsets();
+  const isWide = useIsWideWindow();
+  const maxWidth = spansColumns && isWide ? '100%' : metrics.readableWidth;
   return (
     <Surface
       style={[
@@ -13,7 +21,12 @@ export function BottomBar({ children }) {
         { paddingBottom: Math.max(insets.bottom, spacing.md) },
       ]}
     >
-      <View style={styles.content}>{children}</View>
+      <View style={[styles.content, { maxWidth }]}>
+        <PinnedTextScope>
+          {header}
+          <Row>{children}</Row>
+        </PinnedTextScope>
+      </View>
     </Surface>
   );
 }
@@ -27,11 +40,7 @@ const styles = StyleSheet.create({
     boxShadow: shadows.bar,
   },
   content: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     width: '100%',
-    maxWidth: metrics.readableWidth,
     paddingHorizontal: spacing.lg,
   },
 });

@@ -36,8 +36,7 @@ export function Button({
         variant={variant === 'link' ? 'body' : 'heading'}
         color={color}
         isBold
-        isCentered
-        maxFontSizeMultiplier={metrics.barFontScaleLimit}
+        isCentered={variant !== 'link'}
         style={styles.label}
       >
         {label}
@@ -55,7 +54,7 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingHorizontal: 20,
     paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
+    borderRadius: radii.button,
   },
   filled: { backgroundColor: colors.primary },
   outlined: {

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../theme';
+import { colors, metrics, spacing } from '../theme';
 import { Icon } from './Icon';
-import { Caption, Text } from './Text';
+import { WrappingRow } from './Row';
+import { FittedText, Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A pill-shaped choice. A `role` of 'radio' or 'checkbox' announces `isSelected`. */
@@ -22,14 +23,21 @@ export function Chip({
       {...props}
     >
       {icon && <Icon name={icon} size={16} />}
-      <Text
-        color={isSelected ? 'primary' : 'text'}
-        isBold={isSelected}
-        style={styles.label}
-      >
-        {label}
-      </Text>
-      {Boolean(detail) && <Caption>{detail}</Caption>}
+      <WrappingRow style={styles.text}>
+        {' '}
+        <Text
+          color={isSelected ? 'primary' : 'text'}
+          isBold={isSelected}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        {Boolean(detail) && (
+          <FittedText variant="caption" color="textSecondary">
+            {detail}
+          </FittedText>
+        )}
+      </WrappingRow>
     </Touchable>
   );
 }
@@ -47,12 +55,15 @@ const styles = StyleSheet.create({
     gap: 6,
     maxWidth: '100%',
     paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
     borderWidth: 1,
     borderColor: colors.border,
-    borderRadius: radii.pill,
+    // A full pill would cut the corners off a chip of several lines.
+    borderRadius: metrics.touchTarget / 2,
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.selected },
-  label: { flexShrink: 1 },
+  text: { flexShrink: 1, columnGap: 6 },
+  label: { maxWidth: '100%' },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

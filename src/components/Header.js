@@ -29,6 +29,7 @@ export function Header({ title, onBack, actions = [] }) {
         variant="header"
         color="onPrimary"
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={metrics.barFontScaleLimit}
         style={styles.title}
       >

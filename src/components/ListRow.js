@@ -2,10 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { Switch } from '@react-native-material/core';
 import { colors, spacing } from '../theme';
 import { Icon } from './Icon';
-import { Caption, Text } from './Text';
+import { WrappingFill, WrappingRow } from './Row';
+import { Caption, FittedText, Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A row of a ListCard: `leading`, a title over a detail, `value`, then `children`. */
+/**
+ * A row of a ListCard: `leading`, a title over a detail, `value` or the `badge`
+ * element, then `children`.
+ */
 export function ListRow({
   title,
   titleColor,
@@ -13,6 +17,7 @@ export function ListRow({
   detail,
   leading,
   value,
+  badge,
   hasChevron,
   children,
   ...props
@@ -24,15 +29,16 @@ export function ListRow({
   return (
     <Container aria-label={label} style={styles.row} {...props}>
       {leading}
-      <View style={styles.content}>
-        <View style={styles.text}>
+      <WrappingRow style={styles.content}>
+        <WrappingFill>
           <Text color={titleColor} isBold={isTitleBold}>
             {title}
           </Text>
           {Boolean(detail) && <Caption>{detail}</Caption>}
-        </View>
-        {Boolean(value) && <Text>{value}</Text>}
-      </View>
+        </WrappingFill>
+        {Boolean(value) && <FittedText>{value}</FittedText>}
+        {badge}
+      </WrappingRow>
       {children}
       {hasChevron && <Icon name="chevron-right" size={20} color="inactive" />}
     </Container>
@@ -57,16 +63,23 @@ export function ChoiceRow({ isSelected, ...props }) {
   );
 }
 
+/** A ListRow that toggles on a tap anywhere. Screen readers use its switch. */
 export function ToggleRow({ isOn, onToggle, testID, ...props }) {
   return (
     <ListRow {...props}>
+      <Touchable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onToggle(!isOn)}
+        style={StyleSheet.absoluteFill}
+      />
       <Switch
         aria-label={props.title}
         value={isOn}
         onValueChange={onToggle}
         trackColor={{ false: colors.inactive, true: colors.primary }}
         thumbColor={colors.surface}
-        hitSlop={spacing.md}
         testID={testID}
       />
     </ListRow>
@@ -82,13 +95,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  // A value too long to sit beside the title wraps below it.
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-  },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  content: { flex: 1 },
 });

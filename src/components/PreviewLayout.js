@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { colors, metrics } from '../theme';
+import { colors } from '../theme';
+import { useIsShortWindow } from './hooks/use-is-short-window';
+import { useIsWideWindow } from './hooks/use-is-wide-window';
 
 const PREVIEW_HEIGHT_FRACTION = 0.42;
+const SHORT_PREVIEW_HEIGHT_FRACTION = 0.36;
 const MIN_CONTROLS_WIDTH = 380;
 const MIN_CONTROLS_HEIGHT = 120;
 
@@ -28,8 +31,11 @@ function Backdrop() {
 export function PreviewLayout({ renderPreview, children }) {
   const windowSize = useWindowDimensions();
   const [previewSize, setPreviewSize] = useState(null);
-  const isWide = windowSize.width >= metrics.wideWindowWidth;
-  const phoneHeight = Math.round(windowSize.height * PREVIEW_HEIGHT_FRACTION);
+  const isWide = useIsWideWindow();
+  const heightFraction = useIsShortWindow()
+    ? SHORT_PREVIEW_HEIGHT_FRACTION
+    : PREVIEW_HEIGHT_FRACTION;
+  const phoneHeight = Math.round(windowSize.height * heightFraction);
 
   function handleLayout({ nativeEvent: { layout } }) {
     // A screen that another one covers can report an empty layout.

@@ -1,58 +1,59 @@
+import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatShortDate } from '../domain/format/format-date';
 import { formatMoney, formatUnitPrice } from '../domain/format/format-money';
+import { preventLineBreaks } from '../domain/format/prevent-line-breaks';
 import { selectPriceList } from '../store/data-slice';
 import { selectPrice, selectReadyDate } from '../store/working-job-selectors';
 import { commonStrings, joinDetails } from '../strings/common';
 import { jobStrings } from '../strings/job';
-import { metrics } from '../theme';
+import { metrics, spacing, typography } from '../theme';
 import { BottomBar } from './BottomBar';
 import { Button } from './Button';
+import { estimateTextWidth } from './estimate-text-width';
 import { useGoBack } from './hooks/use-go-back';
 import { Fill } from './Row';
-import { Caption, Text } from './Text';
+import { Caption, FittedText, Text } from './Text';
 
-const SCALE_LIMIT = { maxFontSizeMultiplier: metrics.barFontScaleLimit };
+// The button and its gap, at the largest font scale that the bar allows.
+const BUTTON_WIDTH = 136;
 
-/** Steps the type down so that a long total stays on one line at 320 pt. */
-function getTotalVariant(totalText) {
-  if (totalText.length <= 11) {
-    return 'total';
-  }
-  return totalText.length <= 16 ? 'title' : 'heading';
+function getTotalFontSize(totalText, width) {
+  const fontSize = Math.floor(width / estimateTextWidth(totalText, 1));
+  return Math.min(fontSize, typography.total.fontSize);
 }
 
-function PriceSummary() {
-  const price = useSelector(selectPrice);
+function Total({ totalText, width }) {
+  return (
+    <FittedText
+      variant="total"
+      color="primary"
+      aria-live="polite"
+      maxFontSizeMultiplier={1}
+      style={{ fontSize: getTotalFontSize(totalText, width) }}
+      testID="price-total"
+    >
+      {totalText}
+    </FittedText>
+  );
+}
+
+function PriceDetails({ price }) {
   const readyDate = useSelector(selectReadyDate);
   const { currency, isSample } = useSelector(selectPriceList);
   if (!price) {
-    return (
-      <Text color="fail" {...SCALE_LIMIT}>
-        {jobStrings.invalidPageCount}
-      </Text>
-    );
+    return <Text color="fail">{jobStrings.invalidPageCount}</Text>;
   }
-  const totalText = formatMoney(price.total, currency);
   return (
     <>
-      <Text
-        variant={getTotalVariant(totalText)}
-        color="primary"
-        aria-live="polite"
-        maxFontSizeMultiplier={1}
-        testID="price-total"
-      >
-        {totalText}
-      </Text>
-      <Caption testID="price-details" {...SCALE_LIMIT}>
+      <Caption testID="price-details">
         {joinDetails(
           jobStrings.each(formatUnitPrice(price.unitPrice, currency)),
-          jobStrings.readyOn(formatShortDate(readyDate)),
+          preventLineBreaks(jobStrings.readyOn(formatShortDate(readyDate))),
         )}
       </Caption>
       {isSample && (
-        <Text variant="badge" color="warn" {...SCALE_LIMIT}>
+        <Text variant="badge" color="warn">
           {jobStrings.samplePrices}
         </Text>
       )}
@@ -61,12 +62,28 @@ function PriceSummary() {
 }
 
 /** The working job's live price beside a button: `children`, or else Done. */
-export function PriceBar({ children }) {
+export function PriceBar({ spansColumns, children }) {
   const goBack = useGoBack();
+  const { width } = useWindowDimensions();
+  const price = useSelector(selectPrice);
+  const { currency } = useSelector(selectPriceList);
+  const totalText = price && formatMoney(price.total, currency);
+  const fullWidth = Math.min(width, metrics.readableWidth) - 2 * spacing.lg;
+  const inlineWidth = fullWidth - BUTTON_WIDTH;
+  // A total that would be small beside the button takes a line above it.
+  const isTotalAbove =
+    price &&
+    getTotalFontSize(totalText, inlineWidth) < typography.title.fontSize;
   return (
-    <BottomBar>
+    <BottomBar
+      spansColumns={spansColumns}
+      header={isTotalAbove && <Total totalText={totalText} width={fullWidth} />}
+    >
       <Fill>
-        <PriceSummary />
+        {price && !isTotalAbove && (
+          <Total totalText={totalText} width={inlineWidth} />
+        )}
+        <PriceDetails price={price} />
       </Fill>
       {children ?? (
         <Button

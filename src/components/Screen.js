@@ -37,7 +37,11 @@ export function Screen({
 }
 
 /** A scrolling column of cards, at a readable width. */
-export function ScrollBody({ children, ...props }) {
+export function ScrollBody({
+  maxWidth = metrics.readableWidth,
+  children,
+  ...props
+}) {
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
@@ -45,7 +49,7 @@ export function ScrollBody({ children, ...props }) {
       contentContainerStyle={[
         styles.column,
         styles.cards,
-        { paddingBottom: insets.bottom + spacing.lg },
+        { maxWidth, paddingBottom: insets.bottom + spacing.lg },
       ]}
       {...props}
     >

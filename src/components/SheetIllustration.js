@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import { colors, inkColors, overprintColors } from '../theme';
+import { useIsShortWindow } from './hooks/use-is-short-window';
 import { Icon } from './Icon';
 
 const WIDTH = 176;
 const HEIGHT = 228;
+const SHORT_WINDOW_SCALE = 0.6;
 const CROP_MARKS =
   'M24 0v16M152 0v16M24 212v16M152 212v16M0 24h16M160 24h16M0 204h16M160 204h16';
 const CYAN_CIRCLE = { cx: 72, cy: 82, r: 28 };
@@ -47,9 +49,15 @@ function OverprintedInks() {
 
 /** A sheet between crop marks that shows `icon`, or else the process inks. */
 export function SheetIllustration({ icon }) {
+  const scale = useIsShortWindow() ? SHORT_WINDOW_SCALE : 1;
+  const size = { width: WIDTH * scale, height: HEIGHT * scale };
   return (
-    <View aria-hidden style={styles.illustration}>
-      <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={[styles.illustration, size]}>
+      <Svg
+        {...size}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        style={StyleSheet.absoluteFill}
+      >
         <Path d={CROP_MARKS} stroke={colors.primary} strokeWidth={1.5} />
         <Rect x={26} y={27} width={128} height={180} fill={colors.divider} />
         <Rect x={24} y={24} width={128} height={180} fill={colors.surface} />
@@ -67,15 +75,13 @@ export function SheetIllustration({ icon }) {
           <OverprintedInks />
         )}
       </Svg>
-      {icon && <Icon name={icon} size={60} />}
+      {icon && <Icon name={icon} size={60 * scale} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   illustration: {
-    width: WIDTH,
-    height: HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     alignSelf: 'center',

@@ -4,7 +4,7 @@ import { formatMoneyDifference } from '../domain/format/format-money';
 import { selectCurrency } from '../store/data-slice';
 import { selectPrice } from '../store/working-job-selectors';
 import { spacing } from '../theme';
-import { Caption, Text } from './Text';
+import { Caption, FittedText, Text } from './Text';
 
 /** A tier's name beside what it adds: the amount of the breakdown line `lineKey`. */
 export function SurchargeHeader({ title, detail, lineKey, surchargeText }) {
@@ -21,9 +21,9 @@ export function SurchargeHeader({ title, detail, lineKey, surchargeText }) {
       </View>
       <View style={styles.surcharge}>
         {line && (
-          <Text variant="title" color="primary" testID="surcharge-amount">
+          <FittedText variant="title" color="primary" testID="surcharge-amount">
             {formatMoneyDifference(line.amount, currency)}
-          </Text>
+          </FittedText>
         )}
         <Caption>{surchargeText}</Caption>
       </View>

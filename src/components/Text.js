@@ -1,6 +1,18 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text as MaterialText } from '@react-native-material/core';
-import { colors, fonts } from '../theme';
+import { colors, fonts, fontScaleLimits, metrics } from '../theme';
+
+const FontScaleLimitContext = createContext(undefined);
+
+/** Limits the scale of the text in `children`, which are pinned and do not scroll. */
+export function PinnedTextScope({ children }) {
+  return (
+    <FontScaleLimitContext value={metrics.barFontScaleLimit}>
+      {children}
+    </FontScaleLimitContext>
+  );
+}
 
 /** `variant` is a key of the theme's typography and `color` a key of its colors. */
 export function Text({
@@ -11,10 +23,12 @@ export function Text({
   style,
   ...props
 }) {
+  const fontScaleLimit = useContext(FontScaleLimitContext);
   return (
     <MaterialText
       variant={variant}
       color={colors[color]}
+      maxFontSizeMultiplier={fontScaleLimit ?? fontScaleLimits[variant]}
       style={[isBold && styles.bold, isCentered && styles.centered, style]}
       {...props}
     />
@@ -29,7 +43,20 @@ export function Heading(props) {
   return <Text role="heading" variant="heading" color="primary" {...props} />;
 }
 
+/** One line that shrinks to fit its parent, so that an amount never breaks. */
+export function FittedText({ style, ...props }) {
+  return (
+    <Text
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={[styles.fitted, style]}
+      {...props}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
+  fitted: { maxWidth: '100%' },
   bold: { fontFamily: fonts.bold },
   centered: { textAlign: 'center' },
 });

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
 import { Icon } from '../Icon';
 import { Fill } from '../Row';
 import { Text } from '../Text';
@@ -11,7 +13,7 @@ export function SelectField({ label, value, onPress, testID }) {
       <Touchable
         aria-label={`${label}: ${value}`}
         onPress={onPress}
-        style={fieldStyles.box}
+        style={[fieldStyles.box, styles.box]}
         testID={testID}
       >
         <Fill>
@@ -22,3 +24,7 @@ export function SelectField({ label, value, onPress, testID }) {
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  box: { gap: 0, paddingRight: spacing.xs },
+});

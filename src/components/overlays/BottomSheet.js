@@ -15,7 +15,7 @@ import { commonStrings } from '../../strings/common';
 import { colors, metrics, radii, spacing } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Fill, Row } from '../Row';
-import { Caption, Heading } from '../Text';
+import { Caption, Heading, PinnedTextScope } from '../Text';
 import { Dialog } from './Dialog';
 import { FullScreenModal } from './FullScreenModal';
 import { MessageSnackbar } from './MessageSnackbar';
@@ -66,10 +66,12 @@ export function BottomSheet({
           <Row style={styles.header}>
             {leading}
             <Fill>
-              <Heading variant="header" numberOfLines={2}>
-                {title}
-              </Heading>
-              {subtitle && <Caption aria-live="polite">{subtitle}</Caption>}
+              <PinnedTextScope>
+                <Heading variant="header" numberOfLines={2}>
+                  {title}
+                </Heading>
+                {subtitle && <Caption aria-live="polite">{subtitle}</Caption>}
+              </PinnedTextScope>
             </Fill>
             <IconButton
               icon="close"
@@ -79,7 +81,11 @@ export function BottomSheet({
             />
           </Row>
           {children}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View style={styles.footer}>
+              <PinnedTextScope>{footer}</PinnedTextScope>
+            </View>
+          )}
         </Animated.View>
       </KeyboardAvoidingView>
       <MessageSnackbar />

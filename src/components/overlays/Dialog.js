@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Surface } from '@react-native-material/core';
 import { radii, spacing } from '../../theme';
 import { Button } from '../Button';
-import { Heading, Text } from '../Text';
+import { Heading, PinnedTextScope, Text } from '../Text';
 import { Scrim } from './Scrim';
 
 /** Each of `actions` is `{ value, label, variant }`. */
@@ -14,7 +14,9 @@ export function Dialog({ title, message, actions, onChoose }) {
         <ScrollView contentContainerStyle={styles.content}>
           <Heading variant="title">{title}</Heading>
           {message && <Text color="textSecondary">{message}</Text>}
-          <View style={styles.actions}>
+        </ScrollView>
+        <View style={styles.actions}>
+          <PinnedTextScope>
             {actions.map(({ value, label, variant }) => (
               <Button
                 key={label}
@@ -23,8 +25,8 @@ export function Dialog({ title, message, actions, onChoose }) {
                 onPress={() => onChoose(value)}
               />
             ))}
-          </View>
-        </ScrollView>
+          </PinnedTextScope>
+        </View>
       </Surface>
     </View>
   );
@@ -42,6 +44,10 @@ const styles = StyleSheet.create({
     maxHeight: '85%',
     borderRadius: radii.sheet,
   },
-  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
-  actions: { gap: spacing.sm, marginTop: spacing.md },
+  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm },
+  actions: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+  },
 });

@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { FormContext, useForm } from '../../components/fields/use-form';
 import { useUnsavedChangesPrompt } from '../../components/hooks/use-unsaved-changes-prompt';
 import { PriceBar } from '../../components/PriceBar';
-import { Screen, ScrollBody } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { discardJobEdits, saveJob } from '../../store/job-editor-thunks';
 import { showMessage } from '../../store/session-slice';
 import {
@@ -14,11 +14,11 @@ import { calculatorStrings } from '../../strings/calculator';
 import { commonStrings } from '../../strings/common';
 import { quoteStrings } from '../../strings/quote';
 import { BreakdownCard } from './BreakdownCard';
+import { CalculatorLayout } from './CalculatorLayout';
 import { CompareCard } from './CompareCard';
 import { FinishesCard } from './FinishesCard';
 import { JobCard } from './JobCard';
 import { JobNotices } from './JobNotices';
-import { NonShrinkingColumn } from './NonShrinkingColumn';
 import { QuantitySavingNotice } from './QuantitySavingNotice';
 import { SlidersCard } from './SlidersCard';
 import { ToolsCard } from './ToolsCard';
@@ -60,20 +60,30 @@ export function CalculatorScreen({ navigation }) {
   return (
     <Screen title={calculatorStrings.title} actions={[quoteAction]}>
       <FormContext value={form.registerInvalidField}>
-        <ScrollBody testID="calculator-scroll">
-          <JobNotices />
-          <JobCard validateFields={form.validateFields} />
-          <SlidersCard />
-          <NonShrinkingColumn>
-            <QuantitySavingNotice />
-            <ToolsCard onShowScreen={showScreen} />
-            <FinishesCard />
-            <BreakdownCard />
-            <CompareCard onPress={() => showScreen('Compare')} />
-          </NonShrinkingColumn>
-        </ScrollBody>
+        <CalculatorLayout
+          notices={<JobNotices />}
+          inputs={
+            <>
+              <JobCard validateFields={form.validateFields} />
+              <SlidersCard />
+            </>
+          }
+          tools={
+            <>
+              <QuantitySavingNotice />
+              <ToolsCard onShowScreen={showScreen} />
+            </>
+          }
+          costs={
+            <>
+              <FinishesCard />
+              <BreakdownCard />
+              <CompareCard onPress={() => showScreen('Compare')} />
+            </>
+          }
+        />
       </FormContext>
-      <PriceBar>
+      <PriceBar spansColumns>
         <Button
           label={commonStrings.save}
           icon="check"

@@ -103,13 +103,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
+    // Keeps the text nearer to its own track than to the one above.
+    paddingTop: spacing.md,
   },
   label: { marginRight: spacing.sm },
   // One line, so that the track does not move while it is dragged.
   value: { flex: 1, textAlign: 'right', lineHeight: 22 },
-  slider: {
-    marginTop: -spacing.md,
-    marginBottom: -spacing.sm,
-    paddingHorizontal: spacing.md,
-  },
+  slider: { paddingHorizontal: spacing.md },
 });

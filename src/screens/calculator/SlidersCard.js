@@ -45,7 +45,8 @@ const styles = StyleSheet.create({
   card: {
     gap: 0,
     paddingHorizontal: 0,
-    paddingTop: spacing.xs,
+    paddingTop: 0,
+    paddingBottom: spacing.md,
     overflow: 'hidden',
   },
 });

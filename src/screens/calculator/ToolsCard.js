@@ -1,10 +1,12 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Card } from '../../components/Card';
+import { Card, ListCard } from '../../components/Card';
+import { estimateTextWidth } from '../../components/estimate-text-width';
 import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
 import { Caption, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { colors, radii, spacing } from '../../theme';
+import { colors, metrics, radii, spacing, typography } from '../../theme';
 import { fitCheckerTool } from '../fit-checker/fit-checker-tool';
 import { foldTool } from '../fold/fold-tool';
 import { inkTool } from '../ink/ink-tool';
@@ -14,48 +16,82 @@ import { turnaroundTool } from '../turnaround/turnaround-tool';
 // Each tool is `{ screenName, icon, label, selectSummary }`.
 const TOOLS = [materialTool, inkTool, foldTool, turnaroundTool, fitCheckerTool];
 
-const MIN_TOOL_WIDTH = 68;
+// One row of tools fits this window width at a font scale of 1.
+const MIN_ROW_WINDOW_WIDTH = 320;
+// A tablet's column is only as wide as a phone.
+const MAX_ROW_FONT_SCALE = 1.2;
 
-function ToolButton({ tool, onPress }) {
+function ToolIcon({ name }) {
+  return (
+    <View style={styles.iconCircle}>
+      <Icon name={name} />
+    </View>
+  );
+}
+
+function ToolButton({ tool, isListRow, onPress }) {
   const { fontScale } = useWindowDimensions();
   const summary = useSelector(tool.selectSummary);
+  const label = `${tool.label}: ${summary}`;
+  if (isListRow) {
+    return (
+      <ListRow
+        aria-label={label}
+        title={tool.label}
+        titleColor="primary"
+        isTitleBold
+        detail={summary}
+        leading={<ToolIcon name={tool.icon} />}
+        hasChevron
+        onPress={onPress}
+      />
+    );
+  }
+  const minWidth = Math.max(
+    metrics.touchTarget,
+    estimateTextWidth(tool.label, typography.badge.fontSize * fontScale),
+  );
   return (
     <Touchable
-      aria-label={`${tool.label}: ${summary}`}
+      aria-label={label}
       onPress={onPress}
-      style={[styles.tool, { flexBasis: MIN_TOOL_WIDTH * fontScale }]}
+      style={[styles.tool, { minWidth }]}
     >
-      <View style={styles.iconCircle}>
-        <Icon name={tool.icon} />
-      </View>
-      <Text variant="badge" color="primary">
+      <ToolIcon name={tool.icon} />
+      <Text variant="badge" color="primary" style={styles.label}>
         {tool.label}
       </Text>
-      <Caption numberOfLines={1} style={styles.summary}>
+      <Caption isCentered numberOfLines={2} style={styles.summary}>
         {summary}
       </Caption>
     </Touchable>
   );
 }
 
+/** The five tools in one row, or in a list when the text is too large for that. */
 export function ToolsCard({ onShowScreen }) {
-  return (
-    <Card style={styles.card}>
-      {TOOLS.map(tool => (
-        <ToolButton
-          key={tool.screenName}
-          tool={tool}
-          onPress={() => onShowScreen(tool.screenName)}
-        />
-      ))}
-    </Card>
+  const { width, fontScale } = useWindowDimensions();
+  const isList =
+    fontScale > Math.min(width / MIN_ROW_WINDOW_WIDTH, MAX_ROW_FONT_SCALE);
+  const buttons = TOOLS.map(tool => (
+    <ToolButton
+      key={tool.screenName}
+      tool={tool}
+      isListRow={isList}
+      onPress={() => onShowScreen(tool.screenName)}
+    />
+  ));
+  return isList ? (
+    <ListCard>{buttons}</ListCard>
+  ) : (
+    <Card style={styles.card}>{buttons}</Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: spacing.xs },
+  card: { flexDirection: 'row', gap: 0, padding: spacing.xs },
   tool: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
     paddingVertical: spacing.sm,
     borderRadius: radii.field,
@@ -65,9 +101,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: 40,
     height: 40,
-    marginBottom: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.selected,
   },
+  label: { marginTop: spacing.xs },
   summary: { fontSize: 12 },
 });

@@ -31,11 +31,12 @@ export function AttachmentCard({ fit }) {
       <ListRow
         title={fit.isCandidate ? strings.notAttached : strings.attached}
         leading={<Icon name="paperclip" />}
-      >
-        {!fit.isCandidate && (
-          <StatusBadge status={status} testID="fit-status" />
-        )}
-      </ListRow>
+        badge={
+          !fit.isCandidate && (
+            <StatusBadge status={status} testID="fit-status" />
+          )
+        }
+      />
       <ListRow
         title={strings.removeDesign}
         titleColor="fail"

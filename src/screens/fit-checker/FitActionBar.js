@@ -49,7 +49,7 @@ export function FitActionBar({ fit, onChooseDesign, onShowSide }) {
   });
   const hasIcon = !fit.design || width >= MIN_ICON_WINDOW_WIDTH * fontScale;
   return (
-    <BottomBar>
+    <BottomBar spansColumns>
       {fit.design && (
         <Button
           variant="secondary"
@@ -65,7 +65,7 @@ export function FitActionBar({ fit, onChooseDesign, onShowSide }) {
         icon={hasIcon ? icon : undefined}
         isBusy={isImporting}
         onPress={onPress}
-        style={styles.button}
+        style={[styles.button, fit.design && styles.pairedButton]}
         testID="fit-action-button"
       />
     </BottomBar>
@@ -73,5 +73,7 @@ export function FitActionBar({ fit, onChooseDesign, onShowSide }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
+  // The report button's label wraps first.
+  pairedButton: { flexShrink: 0, maxWidth: '50%' },
 });

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { Fill, Row } from '../../components/Row';
+import { WrappingFill, WrappingRow } from '../../components/Row';
 import { Caption, Text } from '../../components/Text';
 import { getOrientation } from '../../domain/preflight/check-fit';
 import { toggleSafeMargin } from '../../store/fit-thunks';
@@ -28,18 +28,18 @@ function VerdictRow({ check, title, verdict, finding, fix, children }) {
   return (
     <View style={styles.row}>
       <View accessible testID={`${check}-row`}>
-        <Row>
-          <Fill>
+        <WrappingRow>
+          <WrappingFill>
             <Text isBold>{title}</Text>
             <Caption>{finding}</Caption>
-          </Fill>
+          </WrappingFill>
           <Badge
             label={VERDICT_LABELS[verdict]}
             icon={ICONS_BY_VERDICT[verdict]}
             tone={verdict}
             testID={`${check}-verdict`}
           />
-        </Row>
+        </WrappingRow>
         {fix && (
           <Caption color="primary" isBold>
             {fix}
@@ -92,16 +92,16 @@ export function VerdictsCard({ fit }) {
   const rotationRow = isRotated && rows.find(row => row.fix);
   return (
     <ListCard>
-      <Row style={styles.row}>
-        <Fill>
+      <WrappingRow style={styles.row}>
+        <WrappingFill>
           <Caption numberOfLines={1} ellipsizeMode="middle">
             {fitCheckerStrings.getDesignName(fit)}
           </Caption>
-        </Fill>
+        </WrappingFill>
         <Caption testID="design-pixel-size">
           {formatPixelSize(fit.design)}
         </Caption>
-      </Row>
+      </WrappingRow>
       {isRotated && (
         <VerdictRow {...rotationRow}>
           <RotateButton design={fit.design} />

@@ -1,9 +1,14 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
+import { estimateTextWidth } from '../../components/estimate-text-width';
 import { useAlternativePrice } from '../../components/hooks/use-alternative-price';
-import { Caption, Text } from '../../components/Text';
+import { FittedText, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { FOLD_STYLES } from '../../domain/folding/fold-styles';
+import { formatMoneyDifference } from '../../domain/format/format-money';
+import { selectCurrency } from '../../store/data-slice';
+import { selectPrice } from '../../store/working-job-selectors';
 import { commonStrings } from '../../strings/common';
 import { foldStrings } from '../../strings/fold';
 import { FOLD_STYLE_LABELS } from '../../strings/job';
@@ -11,9 +16,20 @@ import { colors, radii, spacing } from '../../theme';
 import { FoldStyleIcon } from './FoldStyleIcon';
 
 const MIN_TILE_WIDTH = 70;
+const PRICE_FONT_SIZE = 12;
+
+/** Selects a tile width with room for a price difference as long as the total. */
+function selectTileWidth(state) {
+  const text = formatMoneyDifference(
+    selectPrice(state)?.total ?? 0,
+    selectCurrency(state),
+  );
+  return Math.max(MIN_TILE_WIDTH, estimateTextWidth(text, PRICE_FONT_SIZE));
+}
 
 function StyleTile({ foldStyle, isSelected, onPress }) {
   const { fontScale } = useWindowDimensions();
+  const tileWidth = useSelector(selectTileWidth);
   const { differenceText, totalText } = useAlternativePrice({ foldStyle });
   return (
     <Touchable
@@ -22,7 +38,7 @@ function StyleTile({ foldStyle, isSelected, onPress }) {
       onPress={onPress}
       style={[
         styles.tile,
-        { flexBasis: MIN_TILE_WIDTH * fontScale },
+        { flexBasis: tileWidth * fontScale },
         isSelected && styles.selectedTile,
       ]}
       testID={`fold-style-${foldStyle}`}
@@ -31,9 +47,9 @@ function StyleTile({ foldStyle, isSelected, onPress }) {
       <Text variant="badge" color="primary" isCentered>
         {FOLD_STYLE_LABELS[foldStyle]}
       </Text>
-      <Caption isCentered style={styles.price}>
+      <FittedText variant="caption" color="textSecondary" style={styles.price}>
         {isSelected ? commonStrings.selected : differenceText || totalText}
-      </Caption>
+      </FittedText>
     </Touchable>
   );
 }
@@ -62,6 +78,7 @@ const styles = StyleSheet.create({
   },
   tile: {
     flexGrow: 1,
+    maxWidth: '100%',
     alignItems: 'center',
     paddingVertical: spacing.xs,
     borderWidth: 1,
@@ -72,5 +89,5 @@ const styles = StyleSheet.create({
     borderColor: colors.primary,
     backgroundColor: colors.selected,
   },
-  price: { fontSize: 12 },
+  price: { fontSize: PRICE_FONT_SIZE },
 });

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
@@ -9,11 +9,12 @@ import { SearchField } from '../../components/fields/SearchField';
 import { Fill } from '../../components/Row';
 import { ListBody } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { PinnedTextScope } from '../../components/Text';
 import { JOB_STATUSES } from '../../domain/jobs/job';
 import { selectJobsNewestFirst } from '../../store/job-list-selectors';
 import { homeStrings } from '../../strings/home';
 import { STATUS_LABELS } from '../../strings/job';
-import { shadows, spacing } from '../../theme';
+import { metrics, shadows, spacing } from '../../theme';
 import { filterJobs } from './filter-jobs';
 import { HomeNotices } from './HomeNotices';
 import { JobActionSheet } from './JobActionSheet';
@@ -84,10 +85,14 @@ export function JobList() {
         testID="job-list"
       />
       {visibleJobs.length > 0 && (
-        <StartButton
-          priceListLabel={homeStrings.completePriceList}
-          style={[styles.floatingButton, { bottom: buttonBottom }]}
-        />
+        <View style={[styles.floatingArea, { bottom: buttonBottom }]}>
+          <PinnedTextScope>
+            <StartButton
+              priceListLabel={homeStrings.completePriceList}
+              style={styles.floatingButton}
+            />
+          </PinnedTextScope>
+        </View>
       )}
       {actionJob && (
         <JobActionSheet job={actionJob} onClose={() => setActionJob(null)} />
@@ -97,9 +102,17 @@ export function JobList() {
 }
 
 const styles = StyleSheet.create({
-  floatingButton: {
+  // As wide as the list, so that the button stays beside it on a tablet.
+  floatingArea: {
     position: 'absolute',
-    right: spacing.lg,
+    alignSelf: 'center',
+    alignItems: 'flex-end',
+    width: '100%',
+    maxWidth: metrics.readableWidth,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  floatingButton: {
     minHeight: FLOATING_BUTTON_HEIGHT,
     boxShadow: shadows.floating,
   },

@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 import { StatusBadge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { JobThumbnail } from '../../components/JobThumbnail';
-import { Fill, Row } from '../../components/Row';
-import { Caption, Text } from '../../components/Text';
+import { Fill, Row, WrappingFill, WrappingRow } from '../../components/Row';
+import { Caption, FittedText, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatMoney } from '../../domain/format/format-money';
 import { canPriceJob } from '../../domain/jobs/job-options';
@@ -43,19 +43,16 @@ export const JobRow = memo(function JobListRow({ job, onShowActions }) {
       >
         <JobThumbnail job={job} />
         <Fill>
-          <View style={styles.titleLine}>
-            <Text
-              variant="heading"
-              color="primary"
-              numberOfLines={2}
-              style={styles.name}
-            >
-              {job.name}
-            </Text>
-            <Text variant="heading">
+          <WrappingRow>
+            <WrappingFill>
+              <Text variant="heading" color="primary" numberOfLines={2}>
+                {job.name}
+              </Text>
+            </WrappingFill>
+            <FittedText variant="heading">
               {formatMoney(job.totalCached, job.currency)}
-            </Text>
-          </View>
+            </FittedText>
+          </WrappingRow>
           <Caption>
             {homeStrings.describeJob(
               job,
@@ -92,8 +89,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   statusLine: {
     flexWrap: 'wrap',
     rowGap: 2,

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
-import { Caption } from '../../components/Text';
+import { Caption, PinnedTextScope } from '../../components/Text';
 import { selectHasPriceList } from '../../store/data-slice';
 import { homeStrings } from '../../strings/home';
 import { spacing } from '../../theme';
@@ -34,7 +34,11 @@ export function NoJobsView() {
         ]}
       >
         <Icon name="lock-outline" size={14} color="textSecondary" />
-        <Caption style={styles.privacyText}>{homeStrings.privacyNote}</Caption>
+        <PinnedTextScope>
+          <Caption style={styles.privacyText}>
+            {homeStrings.privacyNote}
+          </Caption>
+        </PinnedTextScope>
       </Row>
     </>
   );

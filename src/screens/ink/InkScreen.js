@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useIsWideWindow } from '../../components/hooks/use-is-wide-window';
 import { Notice } from '../../components/Notice';
 import { PreviewLayout } from '../../components/PreviewLayout';
 import { PriceBar } from '../../components/PriceBar';
@@ -7,11 +8,12 @@ import { Screen, ScrollBody } from '../../components/Screen';
 import { rateInkQuality } from '../../domain/ink/ink-quality';
 import { selectJobOptions } from '../../store/working-job-selectors';
 import { inkStrings, QUALITY_NOTES } from '../../strings/ink';
-import { colors, metrics, radii, spacing } from '../../theme';
+import { colors, radii } from '../../theme';
 import { EstimateCard } from './EstimateCard';
 import { InkSwatch } from './InkSwatch';
 import { LevelCard } from './LevelCard';
 
+const WIDE_SWATCH_FRACTION = 0.78;
 const TONES_BY_RATING = { good: 'pass', fair: 'info', poor: 'warn' };
 
 function QualityNotice() {
@@ -37,12 +39,20 @@ function Controls({ swatch }) {
   );
 }
 
-function renderWideSwatch() {
-  return <InkSwatch cellSize={22} style={styles.wideSwatch} />;
+function renderWideSwatch({ width, height }) {
+  const side = WIDE_SWATCH_FRACTION * Math.min(width, height);
+  return (
+    <View style={styles.widePreview}>
+      <InkSwatch
+        cellSize={16}
+        style={[styles.wideSwatch, { width: side, height: side }]}
+      />
+    </View>
+  );
 }
 
 export function InkScreen() {
-  const isWide = useWindowDimensions().width >= metrics.wideWindowWidth;
+  const isWide = useIsWideWindow();
   return (
     <Screen title={inkStrings.title}>
       {isWide ? (
@@ -52,7 +62,7 @@ export function InkScreen() {
       ) : (
         <Controls swatch={<InkSwatch cellSize={11} style={styles.swatch} />} />
       )}
-      <PriceBar />
+      <PriceBar spansColumns />
     </Screen>
   );
 }
@@ -64,5 +74,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   swatch: { height: 132 },
-  wideSwatch: { flex: 1, margin: 2 * spacing.xl, borderRadius: radii.card },
+  widePreview: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  wideSwatch: { borderRadius: radii.card },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Canvas } from '@shopify/react-native-skia';
 import { useSelector } from 'react-redux';
 import { Badge } from '../../components/Badge';
+import { PinnedTextScope } from '../../components/Text';
 import { HalftoneScene } from '../../drawing/ink/HalftoneScene';
 import { selectJobOptions } from '../../store/working-job-selectors';
 import { inkStrings } from '../../strings/ink';
@@ -25,11 +26,13 @@ export function InkSwatch({ cellSize, style }) {
         />
       </Canvas>
       <View style={styles.caption}>
-        <Badge
-          tone="neutral"
-          icon="magnify"
-          label={inkStrings.swatchCaption(paper)}
-        />
+        <PinnedTextScope>
+          <Badge
+            tone="neutral"
+            icon="magnify"
+            label={inkStrings.swatchCaption(paper)}
+          />
+        </PinnedTextScope>
       </View>
     </View>
   );

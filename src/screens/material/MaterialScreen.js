@@ -63,7 +63,7 @@ export function MaterialScreen({ navigation }) {
           <Caption isCentered>{materialStrings.disclaimer}</Caption>
         </ScrollBody>
       </PreviewLayout>
-      <PriceBar />
+      <PriceBar spansColumns />
     </Screen>
   );
 }

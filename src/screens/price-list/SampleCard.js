@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
+import { WrappingFill, WrappingRow } from '../../components/Row';
 import { Heading, Text } from '../../components/Text';
 import { hasUserOptions } from '../../domain/price-list/price-list';
 import { selectWorkingPriceList } from '../../store/price-list-editor-slice';
@@ -40,20 +40,20 @@ export function SampleCard() {
         </Heading>
         <Text color="onPrimarySecondary">{priceListStrings.sampleMessage}</Text>
       </View>
-      <Row>
+      <WrappingRow style={styles.buttons}>
         {Object.entries(priceListStrings.sampleRegions).map(
           ([region, label]) => (
-            <Button
-              key={region}
-              label={label}
-              variant="secondary"
-              onPress={() => dispatch(loadSamplePrices(region))}
-              style={styles.button}
-              testID={`${region}-sample-button`}
-            />
+            <WrappingFill key={region}>
+              <Button
+                label={label}
+                variant="secondary"
+                onPress={() => dispatch(loadSamplePrices(region))}
+                testID={`${region}-sample-button`}
+              />
+            </WrappingFill>
           ),
         )}
-      </Row>
+      </WrappingRow>
     </Card>
   );
 }
@@ -61,5 +61,5 @@ export function SampleCard() {
 const styles = StyleSheet.create({
   card: { backgroundColor: colors.primary },
   text: { gap: spacing.xs },
-  button: { flex: 1 },
+  buttons: { rowGap: spacing.sm },
 });

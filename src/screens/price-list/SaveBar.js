@@ -7,7 +7,6 @@ import { Caption } from '../../components/Text';
 import { selectHasUnsavedPriceList } from '../../store/price-list-editor-slice';
 import { commonStrings } from '../../strings/common';
 import { priceListStrings } from '../../strings/price-list';
-import { metrics } from '../../theme';
 
 export function SaveBar({ missingGroups, hasInvalidField, onSave }) {
   const hasUnsavedPriceList = useSelector(selectHasUnsavedPriceList);
@@ -22,10 +21,7 @@ export function SaveBar({ missingGroups, hasInvalidField, onSave }) {
     <BottomBar>
       {isIncomplete && <Icon name="alert-outline" size={18} color="warn" />}
       <Fill>
-        <Caption
-          color={isIncomplete ? 'warn' : 'textSecondary'}
-          maxFontSizeMultiplier={metrics.barFontScaleLimit}
-        >
+        <Caption color={isIncomplete ? 'warn' : 'textSecondary'}>
           {message}
         </Caption>
       </Fill>

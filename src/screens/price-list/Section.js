@@ -1,20 +1,22 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { Fill, Row } from '../../components/Row';
+import { WrappingFill, WrappingRow } from '../../components/Row';
 import { Caption, Heading } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { priceListStrings } from '../../strings/price-list';
 import { colors, metrics, radii, spacing } from '../../theme';
 
+const MIN_TITLE_WIDTH = 92;
+
 /** The title above a section's card. `children` are its buttons. */
 export function SectionHeader({ title, children }) {
   return (
-    <Row style={styles.header}>
-      <Fill>
+    <WrappingRow style={styles.header}>
+      <WrappingFill minWidth={MIN_TITLE_WIDTH}>
         <Heading>{title}</Heading>
-      </Fill>
+      </WrappingFill>
       {children}
-    </Row>
+    </WrappingRow>
   );
 }
 
@@ -33,9 +35,9 @@ export function AddButton(props) {
 export function EmptySection({ hint, onPress, children }) {
   return (
     <Touchable onPress={onPress} style={styles.emptySection}>
-      <Fill>
+      <WrappingFill>
         <Caption>{hint}</Caption>
-      </Fill>
+      </WrappingFill>
       {children}
     </Touchable>
   );
@@ -43,12 +45,13 @@ export function EmptySection({ hint, onPress, children }) {
 
 const styles = StyleSheet.create({
   header: {
-    gap: 0,
+    columnGap: 0,
     minHeight: metrics.touchTarget + spacing.xs,
     paddingLeft: spacing.xs,
   },
   emptySection: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.lg,

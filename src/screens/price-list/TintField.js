@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Field } from '../../components/fields/Field';
 import { FieldFrame } from '../../components/fields/FieldFrame';
+import { WrappingFill } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
 import { parseHexColor } from '../../domain/format/parse-text';
 import { PAPER_TINTS } from '../../domain/price-list/presets';
@@ -26,7 +27,7 @@ export function TintField({ label, value, onChange }) {
           ))}
         </View>
       </FieldFrame>
-      <View style={styles.code}>
+      <WrappingFill>
         <Field
           label={priceListStrings.tintCode}
           value={value}
@@ -35,7 +36,7 @@ export function TintField({ label, value, onChange }) {
           autoCapitalize="characters"
           autoCorrect={false}
         />
-      </View>
+      </WrappingFill>
     </View>
   );
 }
@@ -56,5 +57,4 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: radii.pill,
   },
-  code: { flexGrow: 1, flexBasis: 110 },
 });

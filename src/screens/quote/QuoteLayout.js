@@ -1,14 +1,15 @@
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useIsWideWindow } from '../../components/hooks/use-is-wide-window';
 import { PreviewLayout } from '../../components/PreviewLayout';
 import { ScrollBody } from '../../components/Screen';
-import { metrics, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 const MAX_PREVIEW_WIDTH = 500;
 
 /** One scrolling column on a phone. In a wide window `preview` sits beside the rest. */
 export function QuoteLayout({ notices, preview, controls, bar }) {
-  const { width } = useWindowDimensions();
-  if (width < metrics.wideWindowWidth) {
+  const isWide = useIsWideWindow();
+  if (!isWide) {
     return (
       <>
         <ScrollBody>

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
-import { Caption, Text } from '../../components/Text';
+import { Fill, Row } from '../../components/Row';
+import { Caption, FittedText } from '../../components/Text';
 import { formatLongDate } from '../../domain/format/format-date';
 import { getReadyDate } from '../../domain/schedule/get-ready-date';
 import { countDays } from '../../domain/schedule/get-schedule-days';
@@ -23,15 +23,9 @@ export function ReadyDateCard({ slowestTier }) {
         <Caption>
           {turnaroundStrings.readyIn(countDays(today, readyDate))}
         </Caption>
-        <Text
-          variant="display"
-          color="primary"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          testID="ready-date"
-        >
+        <FittedText variant="display" color="primary" testID="ready-date">
           {formatLongDate(readyDate, today)}
-        </Text>
+        </FittedText>
       </View>
       <DayStrip
         today={today}
@@ -40,13 +34,17 @@ export function ReadyDateCard({ slowestTier }) {
       />
       <Row style={styles.note}>
         <Icon name="information-outline" size={15} color="textSecondary" />
-        <Caption isBold>{turnaroundStrings.businessDaysOnly}</Caption>
-        <Caption>{turnaroundStrings.holidayNote}</Caption>
+        <Fill>
+          <Caption>
+            <Caption isBold>{turnaroundStrings.businessDaysOnly}</Caption>{' '}
+            {turnaroundStrings.holidayNote}
+          </Caption>
+        </Fill>
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { flexWrap: 'wrap', columnGap: spacing.xs, rowGap: 0 },
+  note: { gap: spacing.xs },
 });

@@ -72,16 +72,17 @@ export function EdgeHintsCard({ edgeHints, onSelect }) {
         isTitleBold
         detail={strings.summary(edgeHints)}
         aria-live="polite"
-      >
-        {status === 'checking' ? (
-          <ActivityIndicator aria-hidden color={colors.primary} />
-        ) : (
-          <Badge
-            label={strings.badge(edgeHints)}
-            {...BADGES_BY_STATUS[status]}
-          />
-        )}
-      </ListRow>
+        badge={
+          status === 'checking' ? (
+            <ActivityIndicator aria-hidden color={colors.primary} />
+          ) : (
+            <Badge
+              label={strings.badge(edgeHints)}
+              {...BADGES_BY_STATUS[status]}
+            />
+          )
+        }
+      />
       {groupHints(hints).map(([key, group]) => (
         <HintRow key={key} hints={group} onSelect={onSelect} />
       ))}

@@ -1,10 +1,12 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { colors } from '../../../theme';
 
 // A phone may decode an image at its layout size. The sheet is laid out this
 // large and scaled down, so that zooming in shows all of the preview's pixels.
 const LAYOUT_LONG_SIDE = 1024;
+// In points on screen, at any zoom.
+const PAPER_INSET = 1;
 
 /**
  * The paper inside `visibleRect`, with the image at `imageUrl` (if any) centred
@@ -17,7 +19,7 @@ export function ProofSheet({ imageUrl, bleedRect, visibleRect, transform }) {
     width: rect.width * pointsPerMm,
     height: rect.height * pointsPerMm,
   });
-  const paperOffset = {
+  const imageOffset = {
     left: -visibleRect.x * pointsPerMm,
     top: -visibleRect.y * pointsPerMm,
   };
@@ -31,21 +33,32 @@ export function ProofSheet({ imageUrl, bleedRect, visibleRect, transform }) {
       ],
     };
   });
+  // An antialiased edge would blend with paper under it and show a pale line.
+  const paperStyle = useAnimatedStyle(() => {
+    const shrinkageMm = (2 * PAPER_INSET) / transform.get().scale;
+    return {
+      transform: [
+        { scaleX: 1 - shrinkageMm / visibleRect.width },
+        { scaleY: 1 - shrinkageMm / visibleRect.height },
+      ],
+    };
+  });
   return (
     <Animated.View
       style={[styles.sheet, getLayoutSize(visibleRect), cameraStyle]}
       testID="proof-sheet"
     >
-      <View style={[styles.paper, getLayoutSize(bleedRect), paperOffset]}>
-        {imageUrl && (
-          <Image
-            source={{ uri: imageUrl }}
-            resizeMode="cover"
-            style={getLayoutSize(bleedRect)}
-            testID="proof-image"
-          />
-        )}
-      </View>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.paper, paperStyle]}
+      />
+      {imageUrl && (
+        <Image
+          source={{ uri: imageUrl }}
+          resizeMode="cover"
+          style={[getLayoutSize(bleedRect), imageOffset]}
+          testID="proof-image"
+        />
+      )}
     </Animated.View>
   );
 }
