@@ -7,33 +7,8 @@ import {
   saveSamplePrices,
   typeText,
 } from './support/actions';
+import { chooseFile, createPng } from './support/design-files';
 import { expect, test } from './support/fixtures';
-
-/** Encodes a PNG in the browser, with a word that starts in the left margin. */
-async function createPng(page, width, height) {
-  const dataUrl = await page.evaluate(
-    size => {
-      const canvas = Object.assign(document.createElement('canvas'), size);
-      const context = canvas.getContext('2d');
-      context.fillStyle = 'teal';
-      context.fillRect(0, 0, size.width, size.height);
-      context.fillStyle = 'white';
-      context.font = '80px Arimo-Bold';
-      context.fillText('Welcome', 44, 1200);
-      return canvas.toDataURL();
-    },
-    { width, height },
-  );
-  return Buffer.from(dataUrl.split(',')[1], 'base64');
-}
-
-async function chooseFile(page, buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose design');
-  await (
-    await fileChooser
-  ).setFiles({ name: 'flyer.png', mimeType: 'image/png', buffer });
-}
 
 async function chooseA5Design(page) {
   await chooseFile(page, await createPng(page, 1819, 2551));

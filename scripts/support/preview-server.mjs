@@ -4,14 +4,13 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { build, mergeConfig, preview } from 'vite';
 import { getLaunchOptions } from '../../e2e/support/chromium.js';
+import { STORAGE_KEY_PREFIX } from '../../e2e/support/stored-tables.js';
 import { importAppModules } from './import-app-modules.mjs';
 
 const VITE_CONFIG_PATH = path.resolve(
   import.meta.dirname,
   '../../dev/vite.config.mjs',
 );
-// dev/stand-ins/mmkv.js prefixes each key with the id of the MMKV instance.
-const STORAGE_KEY_PREFIX = 'quoin.';
 
 const { writeData } = await importAppModules(['src/storage/write-data.js']);
 

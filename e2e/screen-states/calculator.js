@@ -1,0 +1,65 @@
+const { EXTREME_JOB, FLYER } = require('./jobs');
+const {
+  enableFault,
+  launchDemo,
+  launchEmpty,
+  launchExtreme,
+  pressButton,
+  saveSamplePrices,
+  showText,
+  typeText,
+} = require('./steps');
+
+const EDITED_FLYER = [...FLYER, typeText('Exact quantity', '750')];
+
+const addDiscount = ({ priceList }) => ({
+  priceList: [
+    {
+      ...priceList[0],
+      quantityDiscounts: [{ minQuantity: 1100, discountPct: 20 }],
+    },
+  ],
+});
+
+module.exports = [
+  {
+    name: 'calculator-new-job',
+    steps: [launchEmpty(), saveSamplePrices('US'), pressButton('New job')],
+  },
+  { name: 'calculator', isFullLength: true, steps: FLYER },
+  { name: 'calculator-extreme', isFullLength: true, steps: EXTREME_JOB },
+  {
+    name: 'calculator-option-removed',
+    steps: [
+      launchExtreme(),
+      typeText('Search jobs', 'Annual'),
+      pressButton(/^Annual report/),
+    ],
+  },
+  { name: 'calculator-papers', steps: [...FLYER, pressButton(/^Paper:/)] },
+  {
+    name: 'calculator-papers-extreme',
+    steps: [...EXTREME_JOB, pressButton(/^Paper:/)],
+  },
+  {
+    name: 'calculator-quantity-clamped',
+    steps: [
+      ...FLYER,
+      typeText('Exact quantity', '250000'),
+      showText('100,000'),
+    ],
+  },
+  {
+    name: 'calculator-quantity-saving',
+    steps: [
+      launchDemo(addDiscount),
+      pressButton(/^Harbour Nights/),
+      showText('Use 1,100 copies'),
+    ],
+  },
+  { name: 'calculator-unsaved', steps: [...EDITED_FLYER, pressButton('Back')] },
+  {
+    name: 'calculator-save-failed',
+    steps: [...EDITED_FLYER, enableFault('failWrites'), pressButton('Save')],
+  },
+];
