@@ -30,11 +30,7 @@ module.exports = [
   { name: 'calculator-extreme', isFullLength: true, steps: EXTREME_JOB },
   {
     name: 'calculator-option-removed',
-    steps: [
-      launchExtreme(),
-      typeText('Search jobs', 'Annual'),
-      pressButton(/^Annual report/),
-    ],
+    steps: [launchExtreme(), pressButton(/^Open studio/)],
   },
   { name: 'calculator-papers', steps: [...FLYER, pressButton(/^Paper:/)] },
   {

@@ -27,7 +27,11 @@ module.exports = [
   { name: 'home-extreme', steps: [launchExtreme()] },
   {
     name: 'home-no-matches',
-    steps: [launchDemo(), typeText('Search jobs', 'wedding')],
+    steps: [
+      launchDemo(),
+      showText('Harbour Nights'),
+      typeText('Search jobs', 'wedding'),
+    ],
   },
   { name: 'home-job-actions', steps: [launchDemo(), JOB_ACTIONS] },
   { name: 'home-job-actions-extreme', steps: [launchExtreme(), JOB_ACTIONS] },

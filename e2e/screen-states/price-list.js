@@ -47,7 +47,11 @@ module.exports = [
     steps: [...openRow(/^Papers/, /^Silk 170/), pressButton('Delete')],
   },
   { name: 'option-color-mode', steps: openRow(/^Colour/, /^Full colour, two/) },
-  { name: 'option-finish', steps: openRow(/^Finishes/, /^Matte laminate/) },
+  {
+    name: 'option-finish',
+    isFullLength: true,
+    steps: openRow(/^Finishes/, /^Matte laminate/),
+  },
   { name: 'option-ink', steps: openRow(/^Ink/, /^Medium/) },
   { name: 'option-turnaround', steps: openRow(/^Turnaround/, /^Express/) },
   {

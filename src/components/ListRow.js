@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Switch } from '@react-native-material/core';
-import { colors, spacing } from '../theme';
+import { colors, spacing, typography } from '../theme';
+import { estimateTextWidth } from './estimate-text-width';
 import { Icon } from './Icon';
-import { WrappingFill, WrappingRow } from './Row';
+import { MIN_TEXT_WIDTH, WrappingFill, WrappingRow } from './Row';
 import { Caption, FittedText, Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -26,11 +27,16 @@ export function ListRow({
   // An explicit label keeps the icons' glyphs out of what a screen reader says.
   const label =
     props.onPress && [title, detail, value].filter(Boolean).join(', ');
+  // The detail can hold an amount as long as the value.
+  const minTextWidth = Math.max(
+    MIN_TEXT_WIDTH,
+    estimateTextWidth(value || '', typography.caption.fontSize),
+  );
   return (
     <Container aria-label={label} style={styles.row} {...props}>
       {leading}
       <WrappingRow style={styles.content}>
-        <WrappingFill>
+        <WrappingFill minWidth={minTextWidth}>
           <Text color={titleColor} isBold={isTitleBold}>
             {title}
           </Text>
@@ -71,6 +77,7 @@ export function ToggleRow({ isOn, onToggle, testID, ...props }) {
         aria-hidden
         accessible={false}
         tabIndex={-1}
+        isRepeatable
         onPress={() => onToggle(!isOn)}
         style={StyleSheet.absoluteFill}
       />

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../theme';
 
 // Holds a long word of body text.
-const MIN_TEXT_WIDTH = 104;
+export const MIN_TEXT_WIDTH = 104;
 
 /** Lays out its children side by side, centred vertically. */
 export function Row({ style, ...props }) {

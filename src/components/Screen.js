@@ -45,6 +45,8 @@ export function ScrollBody({
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
+      // Lets a keyboard scroll a column that holds no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.column,

@@ -21,7 +21,14 @@ import {
 import { calculatorStrings } from '../../strings/calculator';
 import { describeFieldProblem } from '../../strings/fields';
 import { jobStrings, PRODUCT_TYPE_LABELS } from '../../strings/job';
-import { colors, fonts, metrics, spacing, typography } from '../../theme';
+import {
+  colors,
+  fonts,
+  fontScaleLimits,
+  metrics,
+  spacing,
+  typography,
+} from '../../theme';
 import { fitCheckerTool } from '../fit-checker/fit-checker-tool';
 import { useStatusAction } from '../fit-checker/use-status-action';
 
@@ -41,6 +48,7 @@ function NameField({ job }) {
           aria-label={calculatorStrings.jobName}
           placeholder={jobStrings.getDefaultName(size, job.productType)}
           placeholderTextColor={colors.textSecondary}
+          maxFontSizeMultiplier={fontScaleLimits.title}
           returnKeyType="done"
           style={[fieldStyles.input, styles.name]}
           testID="job-name-field"
@@ -99,18 +107,19 @@ export function JobCard({ validateFields }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md },
-  nameRow: { gap: spacing.xs, marginTop: -spacing.sm },
+  card: { gap: 0, paddingTop: 0, paddingBottom: spacing.md },
+  nameRow: { gap: spacing.xs },
   // The row is as tall as its button, so the sliders stay put when that appears.
   statusRow: {
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    alignContent: 'center',
     gap: 0,
     minHeight: metrics.touchTarget,
-    marginVertical: -spacing.sm,
   },
   statusButton: { paddingHorizontal: spacing.xs },
   name: {
+    paddingTop: spacing.md,
     fontFamily: fonts.bold,
     fontSize: typography.title.fontSize,
     color: colors.primary,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAlternativePrice } from '../../components/hooks/use-alternative-price';
 import { Icon } from '../../components/Icon';
@@ -15,6 +15,9 @@ import { selectWorkingJob } from '../../store/working-job-selectors';
 import { calculatorStrings } from '../../strings/calculator';
 import { spacing } from '../../theme';
 
+// Above this font scale, the value takes a line of its own.
+const MAX_INLINE_FONT_SCALE = 1.3;
+
 function OptionRow({ changes, isSelected, ...props }) {
   const { differenceText } = useAlternativePrice(changes);
   return (
@@ -29,6 +32,7 @@ function OptionRow({ changes, isSelected, ...props }) {
 /** Chooses the job's option from `group` with a slider, or from the full list. */
 export function OptionSlider({ group, label, describeOption, testID }) {
   const dispatch = useDispatch();
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
   const jobField = JOB_FIELDS_BY_GROUP[group];
   const options = useSelector(state => selectPriceList(state)[group]);
   const selectedId = useSelector(state => selectWorkingJob(state)[jobField]);
@@ -49,12 +53,18 @@ export function OptionSlider({ group, label, describeOption, testID }) {
           selectedOption.label,
         )}
         onPress={() => setListOpen(true)}
-        style={styles.header}
+        style={[styles.header, isStacked && styles.stackedHeader]}
       >
-        <Text color="textSecondary" style={styles.label}>
+        <Text
+          color="textSecondary"
+          style={isStacked ? styles.stackedLabel : styles.label}
+        >
           {label}
         </Text>
-        <Caption numberOfLines={1} style={styles.value}>
+        <Caption
+          numberOfLines={1}
+          style={[styles.value, isStacked && styles.stackedValue]}
+        >
           <Text variant="heading" color="primary">
             {selectedOption.label}
           </Text>
@@ -109,5 +119,8 @@ const styles = StyleSheet.create({
   label: { marginRight: spacing.sm },
   // One line, so that the track does not move while it is dragged.
   value: { flex: 1, textAlign: 'right', lineHeight: 22 },
+  stackedHeader: { flexWrap: 'wrap', rowGap: 0 },
+  stackedLabel: { width: '100%' },
+  stackedValue: { textAlign: 'left' },
   slider: { paddingHorizontal: spacing.md },
 });

@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Row } from '../../components/Row';
-import { Caption, Text } from '../../components/Text';
+import { estimateTextWidth } from '../../components/estimate-text-width';
+import { WrappingFill, WrappingRow } from '../../components/Row';
+import { Caption, FittedText, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import {
   formatMoney,
@@ -14,7 +15,7 @@ import { selectPrice } from '../../store/working-job-selectors';
 import { joinDetails } from '../../strings/common';
 import { compareStrings } from '../../strings/compare';
 import { jobStrings } from '../../strings/job';
-import { colors, spacing } from '../../theme';
+import { colors, spacing, typography } from '../../theme';
 import { TotalBar } from './TotalBar';
 
 const MIN_LABEL_WIDTH = 120;
@@ -44,7 +45,6 @@ export function ComparisonRow({
   maxTotal,
   onPress,
 }) {
-  const { fontScale } = useWindowDimensions();
   const currency = useSelector(selectCurrency);
   const currentPrice = useSelector(selectPrice);
   const { total, unitPrice } = offer.price;
@@ -58,6 +58,11 @@ export function ComparisonRow({
     offer.isOverBudget && compareStrings.overBudget,
     offer.isLate && compareStrings.late,
   );
+  // The price difference under the title can be as long as the total.
+  const minLabelWidth = Math.max(
+    MIN_LABEL_WIDTH,
+    estimateTextWidth(totalText, typography.caption.fontSize),
+  );
   return (
     <Touchable
       role="radio"
@@ -69,11 +74,9 @@ export function ComparisonRow({
       style={[styles.row, offer.isApplied && styles.selected]}
       testID="comparison-row"
     >
-      <Row style={styles.columns}>
-        <View
-          style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}
-        >
-          <Row style={styles.columns}>
+      <WrappingRow>
+        <WrappingFill minWidth={minLabelWidth}>
+          <WrappingRow>
             <Text isBold style={styles.title}>
               {title}
             </Text>
@@ -82,14 +85,16 @@ export function ComparisonRow({
                 {warningText}
               </Text>
             )}
-          </Row>
+          </WrappingRow>
           <Caption>{detailText}</Caption>
-        </View>
+        </WrappingFill>
         <View style={styles.prices}>
-          <Text isBold>{totalText}</Text>
-          <Caption>{unitPriceText}</Caption>
+          <FittedText isBold>{totalText}</FittedText>
+          <FittedText variant="caption" color="textSecondary">
+            {unitPriceText}
+          </FittedText>
         </View>
-      </Row>
+      </WrappingRow>
       <TotalBar
         total={total.toNumber()}
         maxTotal={maxTotal}
@@ -108,9 +113,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   selected: { backgroundColor: colors.selected },
-  // Text too long to sit beside its neighbour wraps below it.
-  columns: { flexWrap: 'wrap', columnGap: spacing.sm, rowGap: 0 },
-  labels: { flexGrow: 1, flexShrink: 1 },
   title: { flexShrink: 1 },
-  prices: { flexShrink: 1, alignItems: 'flex-end', marginLeft: 'auto' },
+  prices: { maxWidth: '100%', alignItems: 'flex-end', marginLeft: 'auto' },
 });
