@@ -4,18 +4,24 @@ import { selectCurrency } from '../store/data-slice';
 import { calculatorStrings } from '../strings/calculator';
 import { optionStrings } from '../strings/options';
 import { Button } from './Button';
+import { useAlternativePrice } from './hooks/use-alternative-price';
 import { useFinishToggle } from './hooks/use-finish-toggle';
 import { ToggleRow } from './ListRow';
 import { ListSheet } from './overlays/ListSheet';
 
+// A component of its own, so that a slider step renders this text and not its row.
+function PriceDifference({ changes }) {
+  return useAlternativePrice(changes).differenceText;
+}
+
 export function FinishRow({ finish }) {
   const currency = useSelector(selectCurrency);
-  const { isOn, costText, toggle } = useFinishToggle(finish);
+  const { isOn, changes, toggle } = useFinishToggle(finish);
   return (
     <ToggleRow
       title={finish.label}
       detail={optionStrings.finishRate(finish, currency)}
-      value={costText}
+      value={!isOn && <PriceDifference changes={changes} />}
       isOn={isOn}
       onToggle={toggle}
     />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
@@ -35,6 +36,26 @@ function BreakdownBar({ lines }) {
   );
 }
 
+const LineLabel = memo(function BreakdownLineLabel({ lineKey }) {
+  return (
+    <>
+      <View
+        style={[styles.marker, { backgroundColor: breakdownColors[lineKey] }]}
+      />
+      <Text>{BREAKDOWN_LABELS[lineKey]}</Text>
+    </>
+  );
+});
+
+const Line = memo(function BreakdownLine({ lineKey, amountText }) {
+  return (
+    <Row accessible style={styles.line} testID="breakdown-line">
+      <LineLabel lineKey={lineKey} />
+      <Text style={styles.amount}>{amountText}</Text>
+    </Row>
+  );
+});
+
 export function BreakdownCard() {
   const job = useSelector(selectWorkingJob);
   const price = useSelector(selectPrice);
@@ -49,13 +70,11 @@ export function BreakdownCard() {
       <Heading>{calculatorStrings.breakdown}</Heading>
       <BreakdownBar lines={breakdownLines} />
       {breakdownLines.map(({ key, amount }) => (
-        <Row key={key} accessible style={styles.line} testID="breakdown-line">
-          <View
-            style={[styles.marker, { backgroundColor: breakdownColors[key] }]}
-          />
-          <Text>{BREAKDOWN_LABELS[key]}</Text>
-          <Text style={styles.amount}>{formatMoney(amount, currency)}</Text>
-        </Row>
+        <Line
+          key={key}
+          lineKey={key}
+          amountText={formatMoney(amount, currency)}
+        />
       ))}
       <Row accessible style={[styles.line, styles.totalLine]}>
         <Text variant="heading">{jobStrings.total}</Text>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Field } from '../../components/fields/Field';
@@ -16,6 +17,23 @@ import { jobStrings } from '../../strings/job';
 import { colors, fonts, spacing } from '../../theme';
 
 const SCALE_LABEL_WIDTH = 40;
+
+const Scale = memo(function QuantityScale() {
+  return (
+    <View aria-hidden style={styles.scale}>
+      {calculatorStrings.quantityScale.map(label => (
+        <Caption
+          key={label}
+          isCentered
+          maxFontSizeMultiplier={1.3}
+          style={styles.scaleLabel}
+        >
+          {label}
+        </Caption>
+      ))}
+    </View>
+  );
+});
 
 export function QuantityControl() {
   const dispatch = useDispatch();
@@ -46,18 +64,7 @@ export function QuantityControl() {
           onChange={index => setQuantity(QUANTITY_STEPS[index])}
           testID="quantity-slider"
         />
-        <View aria-hidden style={styles.scale}>
-          {calculatorStrings.quantityScale.map(label => (
-            <Caption
-              key={label}
-              isCentered
-              maxFontSizeMultiplier={1.3}
-              style={styles.scaleLabel}
-            >
-              {label}
-            </Caption>
-          ))}
-        </View>
+        <Scale />
       </View>
     </View>
   );

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { FinishListButton } from '../../components/FinishList';
+import { useAlternativePrice } from '../../components/hooks/use-alternative-price';
 import { useFinishToggle } from '../../components/hooks/use-finish-toggle';
 import { Caption } from '../../components/Text';
 import { getExampleKinds } from '../../domain/material/finish-kinds';
@@ -18,12 +19,13 @@ const LEADING_CHIP_COUNT = 8;
 const MAX_CHIP_COUNT = 12;
 
 function FinishChip({ finish }) {
-  const { isOn, costText, toggle } = useFinishToggle(finish);
+  const { isOn, changes, toggle } = useFinishToggle(finish);
+  const { differenceText } = useAlternativePrice(changes);
   return (
     <Chip
       role="checkbox"
       label={finish.label}
-      detail={costText}
+      detail={isOn ? '' : differenceText}
       icon={isOn ? 'check' : undefined}
       isSelected={isOn}
       onPress={toggle}
