@@ -13,6 +13,9 @@ const PIXELS_PER_POINT = 4;
 // Phones cannot display a taller image, so a longer page loses resolution instead.
 const MAX_HEIGHT_PX = 8192;
 
+// Sharing a document that is already previewed does not draw it again.
+const pngsByBlocks = new WeakMap();
+
 function drawInkStrip(canvas) {
   const inks = Object.values(inkColors);
   const width = PAGE_WIDTH / inks.length;
@@ -56,11 +59,7 @@ function encodePage(content) {
   }
 }
 
-/**
- * Draws `blocks` (see blocks.js) on a page whose height follows its content.
- * Resolves to the PNG as `{ base64, widthPx, heightPx }`.
- */
-export async function renderDocument(fontService, blocks) {
+async function drawDocument(fontService, blocks) {
   const { createParagraph, disposeParagraphs } = createParagraphFactory(
     await loadFonts(fontService),
   );
@@ -72,4 +71,15 @@ export async function renderDocument(fontService, blocks) {
   } finally {
     disposeParagraphs();
   }
+}
+
+/**
+ * Draws `blocks` (see blocks.js) on a page whose height follows its content.
+ * Resolves to the PNG as `{ base64, widthPx, heightPx }`.
+ */
+export async function renderDocument(fontService, blocks) {
+  if (!pngsByBlocks.has(blocks)) {
+    pngsByBlocks.set(blocks, await drawDocument(fontService, blocks));
+  }
+  return pngsByBlocks.get(blocks);
 }
