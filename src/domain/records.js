@@ -4,7 +4,9 @@ export function findById(records, id) {
 
 /** Returns a Map from id to record, in the order of `records`. */
 export function indexById(records) {
-  return new Map(records.map(record => [record.id, record]));
+  const recordsById = new Map();
+  records.forEach(record => recordsById.set(record.id, record));
+  return recordsById;
 }
 
 /** Returns `records` without the record of `id`, or `records` itself if it has none. */

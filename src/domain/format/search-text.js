@@ -1,5 +1,11 @@
+const NON_ASCII_CHARACTER = /[^ -~]/;
+
 /** Folds case, accents and typographic quotes, which people omit in a search. */
 export function normalizeSearchText(text) {
+  // The first search folds every job's name, and most need only this step.
+  if (!NON_ASCII_CHARACTER.test(text)) {
+    return text.toLowerCase();
+  }
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036F]/g, '')

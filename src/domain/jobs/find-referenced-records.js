@@ -18,27 +18,26 @@ export function findReferencedRecords(jobs, { priceList, reports, settings }) {
   const reportIds = new Set();
 
   function addReferences(job, designId) {
-    if (designId === null) {
-      return;
-    }
     designIds.add(designId);
-    const jobReports = reportsByJobId.get(job.id) ?? [];
-    reportIds.add(
-      jobReports.findLast(report => report.designId === designId)?.id,
+    const designReports = (reportsByJobId.get(job.id) ?? []).filter(
+      report => report.designId === designId,
     );
-    const size = sizes.get(job.sizeId);
-    if (size) {
-      const inputs = getReportInputs(
-        getTrimSize(size, job.orientation),
-        settings,
-      );
-      reportIds.add(findCurrentReport(jobReports, designId, inputs)?.id);
+    reportIds.add(designReports[designReports.length - 1]?.id);
+    // Most designs have one report, so no other can be the current one.
+    if (designReports.length > 1 && sizes.has(job.sizeId)) {
+      const trimSize = getTrimSize(sizes.get(job.sizeId), job.orientation);
+      const inputs = getReportInputs(trimSize, settings);
+      reportIds.add(findCurrentReport(designReports, designId, inputs)?.id);
     }
   }
 
-  for (const job of jobs) {
-    addReferences(job, job.designId);
-    addReferences(job, job.backDesignId);
-  }
+  jobs.forEach(job => {
+    if (job.designId !== null) {
+      addReferences(job, job.designId);
+    }
+    if (job.backDesignId !== null) {
+      addReferences(job, job.backDesignId);
+    }
+  });
   return { designIds, reportIds };
 }
