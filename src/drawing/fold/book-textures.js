@@ -1,10 +1,11 @@
 import { BlendMode, Skia } from '@shopify/react-native-skia';
 import { foldStrings, PANEL_LABELS } from '../../strings/fold';
 import { fillRect } from '../document/blocks';
-import { createTexture, renderArtwork } from './paper-texture';
+import { createTexture, renderTexture } from './paper-texture';
 import { drawBlankPage, drawLayoutPage } from './placeholder-pages';
 
 const LONG_SIDE_PX = 896;
+const FORE_EDGE_LONG_SIDE_PX = 256;
 const PAGE_INDICES = [0, 1, 2, 3, 4, 5];
 const CENTER_PAGE_INDICES = [2, 3];
 const SPINE_CROP_FRACTION = 0.004;
@@ -60,10 +61,6 @@ function drawForeEdge({ canvas, rect }) {
   }
 }
 
-function drawSampleSpine({ canvas, rect }) {
-  fillRect(canvas, rect, SAMPLE_SPINE_COLOR);
-}
-
 /** A design has no spine, so the left edge of the front cover continues across it. */
 function createSpineTexture({ image, crop }) {
   const width = SPINE_CROP_FRACTION * crop.width;
@@ -99,38 +96,46 @@ function drawPage(context, { piece, print }, pageIndex) {
   }
 }
 
+/** Returns `binding` over `page` as one texture, and disposes of both. */
+function createCover(page, binding) {
+  const cover = Skia.Shader.MakeBlend(BlendMode.SrcOver, page, binding);
+  page.dispose();
+  binding.dispose();
+  return cover;
+}
+
 /** Returns the textures of getBookSection. `options` are createMaterial's. */
 export function createBookTextures(options) {
   const { piece, print, fontSet } = options;
-  const renderPage = draw =>
-    renderArtwork(
-      { size: piece.trimSize, longSidePx: LONG_SIDE_PX, fontSet },
+  const renderPage = (draw, overrides) =>
+    renderTexture(
+      { size: piece.trimSize, longSidePx: LONG_SIDE_PX, fontSet, ...overrides },
       draw,
     );
-  const binding = renderPage(({ canvas, rect }) =>
+  const drawBinding = ({ canvas, rect }) =>
     piece.foldStyle === 'saddle-stitch'
       ? drawStaples(canvas, rect, 0)
-      : drawScore(canvas, rect),
-  );
-  const createCover = (artwork, bindingCrop) =>
-    Skia.Shader.MakeBlend(
-      BlendMode.SrcOver,
-      createTexture(artwork),
-      createTexture({ ...binding, crop: bindingCrop }),
-    );
-  const back =
-    print.back ?? renderPage(context => drawBackCover(context, print));
+      : drawScore(canvas, rect);
+  const back = print.back
+    ? createTexture(print.back)
+    : renderPage(context => drawBackCover(context, print));
   const pages = PAGE_INDICES.map(index => [
     `page${index}`,
-    createTexture(renderPage(context => drawPage(context, options, index))),
+    renderPage(context => drawPage(context, options, index)),
   ]);
   return {
     ...Object.fromEntries(pages),
-    frontCover: createCover(print.front, binding.crop),
-    backCover: createCover(back, MIRRORED_CROP),
+    frontCover: createCover(
+      createTexture(print.front),
+      renderPage(drawBinding),
+    ),
+    backCover: createCover(
+      back,
+      renderPage(drawBinding, { crop: MIRRORED_CROP }),
+    ),
     spine: print.isSample
-      ? createTexture(renderPage(drawSampleSpine))
+      ? Skia.Shader.MakeColor(Skia.Color(SAMPLE_SPINE_COLOR))
       : createSpineTexture(print.front),
-    foreEdge: createTexture(renderPage(drawForeEdge)),
+    foreEdge: renderPage(drawForeEdge, { longSidePx: FORE_EDGE_LONG_SIDE_PX }),
   };
 }

@@ -28,3 +28,9 @@ export function createMaterial(options) {
       GLOSS_BY_COATING[paper.coating],
   };
 }
+
+/** Frees the textures, whose pixels the garbage collector does not count. */
+export function disposeMaterial({ textures }) {
+  'worklet';
+  Object.values(textures).forEach(texture => texture.dispose());
+}

@@ -7,6 +7,8 @@ import {
 import { renderSheetImage } from '../artwork/render-sheet-image';
 import { createParagraphFactory } from '../document/paragraph-factory';
 
+const FULL_CROP = { x: 0, y: 0, width: 1, height: 1 };
+
 /**
  * Returns the crop of `artwork` (`{ image, crop }`) as an SkShader over the unit
  * square, with x across the creases. Transparent pixels are bare paper.
@@ -25,10 +27,11 @@ export function createTexture({ image, crop }, { isHorizontal } = {}) {
 }
 
 /**
- * Returns the `{ image, crop }` that `draw({ canvas, rect, createParagraph })`
- * paints, where `rect` is the whole of `size` in millimetres.
+ * Returns the texture that `draw({ canvas, rect, createParagraph })` paints,
+ * where `rect` is the whole of `size` in millimetres.
  */
-export function renderArtwork({ size, longSidePx, fontSet }, draw) {
+export function renderTexture(options, draw) {
+  const { size, longSidePx, fontSet, crop = FULL_CROP } = options;
   const { createParagraph, disposeParagraphs } =
     createParagraphFactory(fontSet);
   const rect = { x: 0, y: 0, width: size.widthMm, height: size.heightMm };
@@ -37,5 +40,8 @@ export function renderArtwork({ size, longSidePx, fontSet }, draw) {
     draw({ canvas, rect, createParagraph });
   });
   disposeParagraphs();
-  return { image, crop: { x: 0, y: 0, width: 1, height: 1 } };
+  const texture = createTexture({ image, crop }, options);
+  // The texture now holds the only reference to the pixels.
+  image.dispose();
+  return texture;
 }

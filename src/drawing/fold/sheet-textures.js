@@ -6,7 +6,7 @@ import {
 import { getFinishedSize } from '../../domain/folding/piece-sizes';
 import { foldStrings, PANEL_LABELS } from '../../strings/fold';
 import { createSampleArtwork } from '../artwork/sample-artwork';
-import { createTexture, renderArtwork } from './paper-texture';
+import { createTexture, renderTexture } from './paper-texture';
 import { drawBlankPage, drawLayoutPage } from './placeholder-pages';
 
 const LONG_SIDE_PX = 1536;
@@ -77,28 +77,31 @@ function drawBlankBack(context, piece, note) {
   }
 }
 
-function getSideArtwork({ piece, print, fontSet }, side) {
-  const options = { size: piece.trimSize, longSidePx: LONG_SIDE_PX, fontSet };
+function createSideTexture({ piece, print, fontSet }, side) {
+  const isFolded = piece.foldStyle !== 'flat';
+  const options = {
+    size: piece.trimSize,
+    longSidePx: LONG_SIDE_PX,
+    fontSet,
+    isHorizontal: isFolded && hasHorizontalCreases(piece.trimSize),
+  };
   const isSampleSide =
     print.isSample && (side === 'front' || (print.isTwoSided && !print.back));
-  if (isSampleSide && piece.foldStyle !== 'flat') {
-    return renderArtwork(options, context =>
+  if (isSampleSide && isFolded) {
+    return renderTexture(options, context =>
       drawSamplePanels(context, piece, side),
     );
   }
   const note = foldStrings.blankNote(print.isTwoSided);
-  return (
-    print[side] ??
-    renderArtwork(options, context => drawBlankBack(context, piece, note))
-  );
+  return print[side]
+    ? createTexture(print[side], options)
+    : renderTexture(options, context => drawBlankBack(context, piece, note));
 }
 
 /** Returns the textures of getSheetSection. `options` are createMaterial's. */
 export function createSheetTextures(options) {
-  const { foldStyle, trimSize } = options.piece;
-  const isHorizontal = foldStyle !== 'flat' && hasHorizontalCreases(trimSize);
   return {
-    outside: createTexture(getSideArtwork(options, 'front'), { isHorizontal }),
-    inside: createTexture(getSideArtwork(options, 'back'), { isHorizontal }),
+    outside: createSideTexture(options, 'front'),
+    inside: createSideTexture(options, 'back'),
   };
 }

@@ -5,7 +5,6 @@ import { useServices } from '../../components/hooks/use-services';
 import { getPrintedSides } from '../../domain/jobs/job-options';
 import { LAMINATE_KINDS } from '../../domain/price-list/price-list';
 import { loadFonts } from '../../drawing/document/load-fonts';
-import { createMaterial } from '../../drawing/fold/create-material';
 import { selectJobOptions } from '../../store/working-job-selectors';
 import { selectPiece } from './select-piece';
 
@@ -19,7 +18,7 @@ function useFontSet() {
   return fontSet;
 }
 
-/** Returns the working job's result of createMaterial, or null while its files load. */
+/** Returns the working job's options for createMaterial, or null while its files load. */
 export function usePieceMaterial({ front, back, frontStatus, backStatus }) {
   const fontSet = useFontSet();
   const { foldStyle, trimSize, paper } = useSelector(selectPiece);
@@ -44,8 +43,7 @@ export function usePieceMaterial({ front, back, frontStatus, backStatus }) {
   return useMemo(
     () =>
       print &&
-      fontSet &&
-      createMaterial({ piece: { foldStyle, trimSize, paper }, print, fontSet }),
+      fontSet && { piece: { foldStyle, trimSize, paper }, print, fontSet },
     [foldStyle, trimSize, paper, print, fontSet],
   );
 }
