@@ -16,7 +16,8 @@ function getLaunchOptions() {
       )}`,
     );
   }
-  return { executablePath, args: ['--disable-quic'] };
+  const v8Flags = process.env.CHROMIUM_V8_FLAGS ?? '';
+  return { executablePath, args: ['--disable-quic', `--js-flags=${v8Flags}`] };
 }
 
 module.exports = { getLaunchOptions };

@@ -1,6 +1,6 @@
 import { importAppModules } from '../support/import-app-modules.mjs';
 import { skiaExports } from '../support/skia.mjs';
-import { createRandom } from './random.mjs';
+import { createRandom } from '../support/random.mjs';
 
 const { ImageFormat, Skia } = skiaExports;
 const {

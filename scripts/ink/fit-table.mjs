@@ -4,7 +4,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import prettier from 'prettier';
 import { importAppModules } from '../support/import-app-modules.mjs';
-import { getMean } from './statistics.mjs';
+import { getMean } from '../support/statistics.mjs';
 
 const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 const PATCHES_PATH = path.join(PROJECT_DIRECTORY, 'test/cases/ink-patches.csv');

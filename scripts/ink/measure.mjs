@@ -7,9 +7,9 @@ import path from 'node:path';
 import { listImagePaths } from '../support/image-files.mjs';
 import { importAppModules } from '../support/import-app-modules.mjs';
 import { skiaExports } from '../support/skia.mjs';
+import { getMean, getSum } from '../support/statistics.mjs';
 import { createPreview } from './create-preview.mjs';
 import { runInkCov, writeImagePage } from './ghostscript.mjs';
-import { getMean, getSum } from './statistics.mjs';
 
 const RUN_COUNT = 5;
 const WHOLE_IMAGE = { x: 0, y: 0, width: 1, height: 1 };

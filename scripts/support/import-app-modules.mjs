@@ -26,12 +26,11 @@ function createEntryPlugin(modulePaths) {
 }
 
 /**
- * Resolves to the merged exports of `modulePaths`, which are relative to the
- * project directory, such as 'src/domain/jobs/job.js'. The modules may import
- * Skia, which runs on CanvasKit, but not React Native. They are bundled into
- * one scope, so no loader or import getter adds to their timings.
+ * Resolves to the CommonJS source of `modulePaths`, which are relative to the
+ * project directory, such as 'src/domain/jobs/job.js'. They are bundled into one
+ * scope, so no loader or import getter adds to their timings.
  */
-export async function importAppModules(modulePaths) {
+export async function bundleAppModules(modulePaths) {
   const { output } = await build({
     configFile: false,
     root: PROJECT_DIRECTORY,
@@ -47,8 +46,17 @@ export async function importAppModules(modulePaths) {
       },
     },
   });
+  return output[0].code;
+}
+
+/**
+ * Resolves to the merged exports of `modulePaths`. The modules may import Skia,
+ * which runs on CanvasKit, but not React Native.
+ */
+export async function importAppModules(modulePaths) {
+  const source = await bundleAppModules(modulePaths);
   const exports = {};
-  const runBundle = compileFunction(output[0].code, ['exports', 'require']);
+  const runBundle = compileFunction(source, ['exports', 'require']);
   runBundle(exports, requireLibrary);
   return exports;
 }
