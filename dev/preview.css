@@ -22,6 +22,14 @@ body,
   overflow: hidden;
 }
 
+/* A covered screen keeps its layout on a phone. In a browser the stack gives it
+   display: none, where FlashList measures rows of no height and mounts them all. */
+#root [style*='display: none']:has(> [aria-hidden='true']),
+#root [style*='display: none'] > [aria-hidden='true'] {
+  display: flex !important;
+  visibility: hidden !important;
+}
+
 /* A phone has overlay scroll bars and does not select text on a drag. */
 #root div {
   scrollbar-width: none;
