@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Caption, Text } from '../../components/Text';
@@ -20,7 +21,19 @@ const TEXT_COLORS_BY_KIND = {
   later: 'text',
 };
 
-function Day({ date, kind }) {
+const Weekday = memo(function WeekdayLabel({ date }) {
+  return (
+    <Caption
+      isCentered
+      maxFontSizeMultiplier={FONT_SCALE_LIMIT}
+      style={styles.weekday}
+    >
+      {turnaroundStrings.weekday(date)}
+    </Caption>
+  );
+});
+
+const Day = memo(function ScheduleDay({ date, kind }) {
   return (
     <View style={[styles.day, styles[kind]]}>
       {kind === 'weekend' && (
@@ -38,7 +51,7 @@ function Day({ date, kind }) {
       </Text>
     </View>
   );
-}
+});
 
 /** The days from `today` to `readyDate`, with the skipped weekends hatched. */
 export function DayStrip({ today, readyDate, latestDate }) {
@@ -51,14 +64,7 @@ export function DayStrip({ today, readyDate, latestDate }) {
     <View accessible role="img" aria-label={description} style={styles.strip}>
       <View style={styles.week}>
         {weeks[0].map(({ date }) => (
-          <Caption
-            key={date}
-            isCentered
-            maxFontSizeMultiplier={FONT_SCALE_LIMIT}
-            style={styles.weekday}
-          >
-            {turnaroundStrings.weekday(date)}
-          </Caption>
+          <Weekday key={date} date={date} />
         ))}
       </View>
       {weeks.map((days, weekIndex) => (
