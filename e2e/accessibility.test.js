@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { SCREEN_STATES, showScreenState } from './screen-states';
 import { expect, test } from './support/fixtures';
+import { captureStableFrame } from './support/stable-frame';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 const MIN_TARGET_SIDE = 44;
@@ -32,6 +33,8 @@ for (const state of SCREEN_STATES) {
     page,
   }) => {
     await showScreenState(page, state);
+    // A screen that is still fading in has less contrast.
+    await captureStableFrame(page);
 
     const { violations } = await new AxeBuilder({ page })
       .withTags(WCAG_TAGS)

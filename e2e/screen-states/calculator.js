@@ -1,4 +1,4 @@
-const { EXTREME_JOB, FLYER } = require('./jobs');
+const { EXTREME_JOB, FLYER, UNPRICED_JOB } = require('./jobs');
 const {
   enableFault,
   launchDemo,
@@ -32,6 +32,7 @@ module.exports = [
     name: 'calculator-option-removed',
     steps: [launchExtreme(), pressButton(/^Open studio/)],
   },
+  { name: 'calculator-no-price', steps: UNPRICED_JOB },
   { name: 'calculator-papers', steps: [...FLYER, pressButton(/^Paper:/)] },
   {
     name: 'calculator-papers-extreme',

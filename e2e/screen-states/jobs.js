@@ -1,4 +1,6 @@
-const { launchDemo, launchExtreme, pressButton } = require('./steps');
+const { launchDemo, launchExtreme, pressButton, typeText } = require('./steps');
+
+const BOOKLET = [launchDemo(), pressButton(/^Annual report/)];
 
 // The steps from launch to each job's Calculator.
 module.exports = {
@@ -7,6 +9,12 @@ module.exports = {
   TRI_FOLD: [launchDemo(), pressButton(/^Spring menu/)],
   POSTER: [launchDemo(), pressButton(/^Open studio/)],
   KRAFT_CARD: [launchDemo(), pressButton(/^Loyalty cards/)],
-  BOOKLET: [launchDemo(), pressButton(/^Annual report/)],
+  BOOKLET,
+  UNPRICED_JOB: [
+    ...BOOKLET,
+    pressButton(/^Fold:/),
+    typeText('Page count', '10'),
+    pressButton('Back'),
+  ],
   EXTREME_JOB: [launchExtreme(), pressButton(/^Spring menu/)],
 };

@@ -39,6 +39,11 @@ module.exports = [
   { name: 'fold', isFullLength: true, steps: [...TRI_FOLD, FOLD] },
   { name: 'fold-extreme', isFullLength: true, steps: [...EXTREME_JOB, FOLD] },
   { name: 'fold-flat', steps: [...NEW_JOB, FOLD] },
+  {
+    name: 'fold-one-sided',
+    isFullLength: true,
+    steps: [...NEW_JOB, FOLD, pressRadio(/^Z-fold/)],
+  },
   { name: 'fold-booklet', isFullLength: true, steps: [...BOOKLET, FOLD] },
   {
     name: 'fold-invalid-page-count',

@@ -1,16 +1,16 @@
 import { SCREEN_STATES } from '../../e2e/screen-states/index.js';
 import { captureState } from './capture-state.mjs';
-import { DEVICES_BY_SIZE } from './devices.mjs';
 
 const STATE_NAMES = ['calculator', 'material', 'fit', 'fold', 'quote'];
 const DEVICE = {
-  ...DEVICES_BY_SIZE['390x844'],
+  viewport: { width: 390, height: 850 },
   insets: { top: 16, bottom: 20 },
 };
-const PAGE_OPTIONS = { deviceScaleFactor: 1.5 };
+// Keeps the file under 700 KB. Each length is a whole number of pixels at this scale.
+const PAGE_OPTIONS = { deviceScaleFactor: 1.3 };
 const STYLE_SHEET = `
-  body { display: flex; gap: 24px; width: max-content; margin: 0; padding: 28px; background: #d8dde5; }
-  img { width: ${DEVICE.viewport.width}px; border-radius: 28px; }
+  body { display: flex; gap: 20px; width: max-content; margin: 0; padding: 30px; background: #d8dde5; }
+  img { width: ${DEVICE.viewport.width}px; border-radius: 30px; }
 `;
 
 /** Resolves to a PNG of the main screens side by side. */

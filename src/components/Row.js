@@ -31,7 +31,12 @@ export function WrappingFill({ minWidth = MIN_TEXT_WIDTH, style, ...props }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
-  wrappingRow: { flexWrap: 'wrap', columnGap: spacing.sm, rowGap: 0 },
+  wrappingRow: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: spacing.sm,
+    rowGap: 0,
+  },
   // With flexShrink as well, Yoga would ignore the basis and never wrap.
   wrappingFill: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { StatusBadge } from '../../components/Badge';
@@ -50,11 +50,13 @@ function NameField({ job }) {
           placeholderTextColor={colors.textSecondary}
           maxFontSizeMultiplier={fontScaleLimits.title}
           returnKeyType="done"
-          style={[fieldStyles.input, styles.name]}
+          style={[fieldStyles.input, styles.nameContent, styles.name]}
           testID="job-name-field"
           {...inputProps}
         />
-        <Icon name="pencil-outline" size={18} color="textSecondary" />
+        <View style={styles.nameContent}>
+          <Icon name="pencil-outline" size={18} color="textSecondary" />
+        </View>
       </Row>
     </FieldFrame>
   );
@@ -118,8 +120,9 @@ const styles = StyleSheet.create({
     minHeight: metrics.touchTarget,
   },
   statusButton: { paddingHorizontal: spacing.xs },
+  // The card's top padding is part of the input, to give it a 44 pt target.
+  nameContent: { paddingTop: spacing.md },
   name: {
-    paddingTop: spacing.md,
     fontFamily: fonts.bold,
     fontSize: typography.title.fontSize,
     color: colors.primary,
