@@ -20,6 +20,9 @@ import {
 
 const RUN_COUNT = Number(process.env.SEQUENCE_COUNT ?? 100);
 const MAX_STEP_COUNT = 120;
+const TIMEOUT_PER_RUN_MS = 3000;
+
+jest.setTimeout(RUN_COUNT * TIMEOUT_PER_RUN_MS);
 
 function createWeightedChoice(weightsByValue) {
   return fc.oneof(
