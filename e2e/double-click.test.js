@@ -33,3 +33,11 @@ test('a double click on Done does not press Save beneath it', async ({
   await pressButton(page, 'Back');
   await expect(page.getByText('Save your changes?')).toBeVisible();
 });
+
+test('a key press is never taken for a second click', async ({ page }) => {
+  const radio = getControl(page, 'radio', 'Poster');
+
+  await radio.press('Enter');
+
+  await expect(radio).toBeChecked();
+});

@@ -17,7 +17,7 @@ export function useDoubleTapFilter({ isRepeatable = false } = {}) {
 
   return event => {
     // The time of the touch: a slow render can delay its handler.
-    const { timestamp } = event.nativeEvent;
+    const timestamp = event.nativeEvent?.timestamp;
     const lastPress = lastPressRef.current;
     // A screen reader's or keyboard's press has no timestamp, and is accepted.
     const isDoubleTap =
