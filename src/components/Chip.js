@@ -24,7 +24,6 @@ export function Chip({
     >
       {icon && <Icon name={icon} size={16} />}
       <WrappingRow style={styles.text}>
-        {' '}
         <Text
           color={isSelected ? 'primary' : 'text'}
           isBold={isSelected}
