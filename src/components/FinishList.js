@@ -8,10 +8,12 @@ import { useAlternativePrice } from './hooks/use-alternative-price';
 import { useFinishToggle } from './hooks/use-finish-toggle';
 import { ToggleRow } from './ListRow';
 import { ListSheet } from './overlays/ListSheet';
+import { FittedText } from './Text';
 
 // A component of its own, so that a slider step renders this text and not its row.
 function PriceDifference({ changes }) {
-  return useAlternativePrice(changes).differenceText;
+  const { differenceText } = useAlternativePrice(changes);
+  return <FittedText>{differenceText}</FittedText>;
 }
 
 export function FinishRow({ finish }) {
@@ -21,7 +23,7 @@ export function FinishRow({ finish }) {
     <ToggleRow
       title={finish.label}
       detail={optionStrings.finishRate(finish, currency)}
-      value={!isOn && <PriceDifference changes={changes} />}
+      badge={!isOn && <PriceDifference changes={changes} />}
       isOn={isOn}
       onToggle={toggle}
     />
