@@ -32,7 +32,10 @@ module.exports = [
     name: 'calculator-option-removed',
     steps: [launchExtreme(), pressButton(/^Open studio/)],
   },
-  { name: 'calculator-no-price', steps: UNPRICED_JOB },
+  {
+    name: 'calculator-no-price',
+    steps: [...UNPRICED_JOB, showText('Correct page count')],
+  },
   { name: 'calculator-papers', steps: [...FLYER, pressButton(/^Paper:/)] },
   {
     name: 'calculator-papers-extreme',
