@@ -1,5 +1,6 @@
 import { ThemeProvider } from '@react-native-material/core';
 import { render, screen } from '@testing-library/react-native';
+import { LastPressContext } from '../../../../src/components/hooks/use-double-tap-filter';
 import { materialTheme } from '../../../../src/components/material-theme';
 import { EdgeHintsCard } from '../../../../src/screens/fit-checker/edge-hints/EdgeHintsCard';
 import { pressButton } from '../../../../test/actions';
@@ -18,7 +19,9 @@ async function renderCard(fields) {
   const edgeHints = { hints: [], uncertainEdges: [], reason: null, ...fields };
   await render(
     <ThemeProvider theme={materialTheme}>
-      <EdgeHintsCard edgeHints={edgeHints} onSelect={onSelect} />
+      <LastPressContext value={{ current: null }}>
+        <EdgeHintsCard edgeHints={edgeHints} onSelect={onSelect} />
+      </LastPressContext>
     </ThemeProvider>,
   );
   return onSelect;
