@@ -50,6 +50,9 @@ export const fitStatusStrings = {
   attachedAsDraft: 'Attached. The job stays a draft until no check fails.',
   checked: 'Job checked and saved',
   ready: 'Job marked ready',
+  unattachedTitle: 'Attach your design?',
+  unattachedMessage:
+    'The previews and the quote show a design once it is attached. Attaching also saves the job.',
   problemsTitle: 'Not ready to print',
   showDesign: 'Go to design',
   warningsTitle: 'Mark ready with warnings?',

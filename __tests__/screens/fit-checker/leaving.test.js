@@ -12,7 +12,7 @@ describe('with a design that is not attached', () => {
   });
 
   it('attaches the design on the way out', async () => {
-    await pressButton('Save');
+    await pressButton('Attach to job');
 
     expect(screen.getByTestId('job-status')).toHaveTextContent('Checked');
   });

@@ -4,27 +4,32 @@ import { commonStrings } from '../../strings/common';
 import { useDialog } from '../overlays/OverlayProvider';
 import { useGoBack } from './use-go-back';
 
-const PROMPT = {
-  title: commonStrings.unsavedTitle,
-  message: commonStrings.unsavedMessage,
-  actions: [
-    { value: 'save', label: commonStrings.save, variant: 'primary' },
+function createPrompt({
+  title = commonStrings.unsavedTitle,
+  message = commonStrings.unsavedMessage,
+  saveLabel = commonStrings.save,
+} = {}) {
+  const actions = [
+    { value: 'save', label: saveLabel, variant: 'primary' },
     { value: 'discard', label: commonStrings.discard, variant: 'destructive' },
     { value: null, label: commonStrings.keepEditing, variant: 'link' },
-  ],
-};
+  ];
+  return { title, message, actions };
+}
 
 /**
  * Asks Save / Discard / Keep editing on header back, Android back and iOS swipe.
  *
  * @param {function} options.onSave resolves to whether the changes were stored
  * @param {function} [options.onLeave] runs on every exit, to drop what is unsaved
+ * @param {object} [options.promptText] `{ title, message, saveLabel }`
  * @returns `{ leaveScreen, saveAndLeave }`, which leave without asking
  */
 export function useUnsavedChangesPrompt({
   hasUnsavedChanges,
   onSave,
   onLeave,
+  promptText,
 }) {
   const navigation = useNavigation();
   const goBack = useGoBack();
@@ -33,7 +38,7 @@ export function useUnsavedChangesPrompt({
   const isLeavingRef = useRef(false);
 
   async function confirmLeaving() {
-    const choice = await showDialog(PROMPT);
+    const choice = await showDialog(createPrompt(promptText));
     return choice === 'discard' || (choice === 'save' && onSave());
   }
 

@@ -13,6 +13,7 @@ import {
 import { selectFits } from '../../store/fit-selectors';
 import { checkJob } from '../../store/fit-thunks';
 import { fitCheckerStrings } from '../../strings/fit-checker';
+import { fitStatusStrings } from '../../strings/fit-status';
 import { FitView } from './FitView';
 import { PermissionView } from './PermissionView';
 
@@ -27,6 +28,11 @@ export function FitCheckerScreen({ route }) {
   useUnsavedChangesPrompt({
     hasUnsavedChanges: fits.some(element => element.isCandidate),
     onSave: async () => Boolean(await dispatch(checkJob())),
+    promptText: {
+      title: fitStatusStrings.unattachedTitle,
+      message: fitStatusStrings.unattachedMessage,
+      saveLabel: fitStatusStrings.attach,
+    },
   });
 
   useEffect(
