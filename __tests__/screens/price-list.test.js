@@ -118,6 +118,22 @@ describe('sample prices', () => {
     expect(screen.getByText('Sample prices')).toBeOnTheScreen();
   });
 
+  it('take a currency that was chosen before them', async () => {
+    await renderPriceList();
+    await pressButton(/^Currency/);
+    await pressRadio(/^GBP/);
+    await pressButton('Metric');
+    await saveAndStartJob();
+    expect(getTotalText()).toBe('£17.50');
+  });
+
+  it('keep their mark when only the currency changes', async () => {
+    await renderSample();
+    await pressButton(/^Currency/);
+    await pressRadio(/^GBP/);
+    expect(screen.getByText('Sample prices')).toBeOnTheScreen();
+  });
+
   it('lose their mark when they are edited', async () => {
     await renderSample();
     await typeText('Setup fee per job', '12');

@@ -17,14 +17,17 @@ export const openPriceList = () => (dispatch, getState) => {
   dispatch(setPriceListEdit(selectUnsavedPriceList(getState())));
 };
 
-/** Applies `changes` to the working price list, which stops being a sample. */
+/** Applies `changes` to the working price list. Any change but `currency` clears `isSample`. */
 export const editPriceList = changes => (dispatch, getState) => {
   const priceList = selectWorkingPriceList(getState());
   const editedPriceList = { ...priceList, ...changes };
   if (!isEqual(editedPriceList, priceList)) {
     dispatch(
       setPriceListEdit({
-        priceList: { ...editedPriceList, isSample: false },
+        priceList: {
+          ...editedPriceList,
+          isSample: priceList.isSample && 'currency' in changes,
+        },
         sampleRegion: selectPriceListEdit(getState())?.sampleRegion ?? null,
       }),
     );
@@ -33,12 +36,14 @@ export const editPriceList = changes => (dispatch, getState) => {
 
 /** Fills the editor with the sample of `sampleRegion`, 'metric' or 'us'. */
 export const loadSamplePrices = sampleRegion => (dispatch, getState) => {
+  const workingPriceList = selectWorkingPriceList(getState());
   const sample = createSamplePriceList({
     region: sampleRegion,
     labels: PRESET_LABELS,
     createId,
+    preferredCurrency: workingPriceList.currency,
   });
-  const priceList = { ...selectWorkingPriceList(getState()), ...sample };
+  const priceList = { ...workingPriceList, ...sample };
   dispatch(setPriceListEdit({ priceList, sampleRegion }));
 };
 

@@ -1,4 +1,3 @@
-import { DEVICE_CURRENCY } from '../format/currencies';
 import { DEFAULT_INK_TIERS } from '../ink/ink-tiers';
 import { getPresets } from './presets';
 
@@ -105,7 +104,7 @@ export function createSamplePriceList({
   region,
   labels,
   createId,
-  preferredCurrency = DEVICE_CURRENCY,
+  preferredCurrency,
 }) {
   const { currencies, setupFee, prices } = SAMPLES_BY_REGION[region];
   const currency = currencies.includes(preferredCurrency)
