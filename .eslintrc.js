@@ -34,6 +34,24 @@ function restrictImports(files, directoryNames, extraPatterns = []) {
 const VIEW_LAYERS = ['screens', 'components', 'drawing'];
 const ABSENT_IN_HERMES = 'Hermes does not provide this API.';
 
+const BROWSER_ONLY_SYNTAX = [
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(Switch|ActivityIndicator)$/] > JSXAttribute[name.name="aria-label"]',
+    message: 'A phone ignores aria-label here. Use accessibilityLabel.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/(Text|Caption|Heading)$/] > JSXAttribute[name.name="aria-live"]',
+    message: 'A phone ignores aria-live here. Use accessibilityLiveRegion.',
+  },
+  {
+    selector:
+      'JSXElement[openingElement.name.name!=/(Text|Caption|Heading)$/] > JSXExpressionContainer > Literal[value=" "]',
+    message: 'A phone renders a string only inside a Text.',
+  },
+];
+
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
@@ -72,6 +90,7 @@ module.exports = {
             message: 'The app makes no network calls.',
           })),
         ],
+        'no-restricted-syntax': ['error', ...BROWSER_ONLY_SYNTAX],
         'no-restricted-properties': [
           'error',
           ...[

@@ -82,11 +82,12 @@ export function ToggleRow({ isOn, onToggle, testID, ...props }) {
         style={StyleSheet.absoluteFill}
       />
       <Switch
-        aria-label={props.title}
+        accessibilityLabel={props.title}
         value={isOn}
         onValueChange={onToggle}
         trackColor={{ false: colors.inactive, true: colors.primary }}
         thumbColor={colors.surface}
+        style={styles.switch}
         testID={testID}
       />
     </ListRow>
@@ -103,4 +104,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   content: { flex: 1 },
+  // iOS gives a Switch alignSelf: 'flex-start'.
+  switch: { alignSelf: 'center' },
 });

@@ -28,7 +28,7 @@ function Total({ totalText, width }) {
     <FittedText
       variant="total"
       color="primary"
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       maxFontSizeMultiplier={1}
       style={{ fontSize: getTotalFontSize(totalText, width) }}
       testID="price-total"

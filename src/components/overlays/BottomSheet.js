@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
@@ -41,6 +42,8 @@ export function BottomSheet({
   }));
 
   useEffect(() => {
+    // KeyboardAvoidingView misses a keyboard that was open before it mounted.
+    Keyboard.dismiss();
     offset.set(withTiming(0, { duration: 200 }));
   }, [offset]);
 
@@ -70,7 +73,9 @@ export function BottomSheet({
                 <Heading variant="header" numberOfLines={2}>
                   {title}
                 </Heading>
-                {subtitle && <Caption aria-live="polite">{subtitle}</Caption>}
+                {subtitle && (
+                  <Caption accessibilityLiveRegion="polite">{subtitle}</Caption>
+                )}
               </PinnedTextScope>
             </Fill>
             <IconButton

@@ -1,5 +1,6 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
 import { colors, inkColors } from '../../theme';
+import { renderImage } from '../raster-surface';
 import { createStackBlock, drawLayout, fillRect } from './blocks';
 import { loadFonts } from './load-fonts';
 import { createParagraphFactory } from './paragraph-factory';
@@ -40,23 +41,15 @@ function encodePage(content) {
   const scale = Math.min(PIXELS_PER_POINT, MAX_HEIGHT_PX / pageHeight);
   const widthPx = Math.round(PAGE_WIDTH * scale);
   const heightPx = Math.round(pageHeight * scale);
-  const surface = Skia.Surface.Make(widthPx, heightPx);
-  if (!surface) {
-    throw new Error(`Cannot allocate a ${widthPx} x ${heightPx} px surface`);
+  const image = renderImage({ widthPx, heightPx }, canvas =>
+    drawPage(canvas, content, scale),
+  );
+  const base64 = image.encodeToBase64(ImageFormat.PNG);
+  image.dispose();
+  if (!base64) {
+    throw new Error(`Cannot encode a ${widthPx} x ${heightPx} px PNG`);
   }
-  let image;
-  try {
-    drawPage(surface.getCanvas(), content, scale);
-    image = surface.makeImageSnapshot();
-    const base64 = image.encodeToBase64(ImageFormat.PNG);
-    if (!base64) {
-      throw new Error(`Cannot encode a ${widthPx} x ${heightPx} px PNG`);
-    }
-    return { base64, widthPx, heightPx };
-  } finally {
-    image?.dispose();
-    surface.dispose();
-  }
+  return { base64, widthPx, heightPx };
 }
 
 async function drawDocument(fontService, blocks) {

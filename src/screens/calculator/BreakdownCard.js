@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
   },
   line: { flexWrap: 'wrap', columnGap: 10, rowGap: 0 },
   marker: { width: 10, height: 10, borderRadius: 3 },
-  amount: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  amount: { flexGrow: 1, maxWidth: '100%', textAlign: 'right' },
   totalLine: {
     paddingTop: spacing.md,
     borderTopWidth: 1,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
 import { MoneyField } from '../../components/fields/NumberField';
@@ -23,11 +23,6 @@ export function ConstraintsCard() {
   const currency = useSelector(selectCurrency);
   const { budget, deadline } = useSelector(selectConstraints);
   const [isSheetOpen, setSheetOpen] = useState(false);
-
-  function openSheet() {
-    Keyboard.dismiss();
-    setSheetOpen(true);
-  }
 
   function selectDeadline(date) {
     dispatch(editConstraints({ deadline: date }));
@@ -53,7 +48,7 @@ export function ConstraintsCard() {
             value={
               deadline ? formatShortDate(deadline) : compareStrings.noDeadline
             }
-            onPress={openSheet}
+            onPress={() => setSheetOpen(true)}
           />
         </Fill>
       </Row>
