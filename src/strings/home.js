@@ -1,4 +1,5 @@
 import { isBoundStyle } from '../domain/folding/fold-styles';
+import { preventLineBreaks } from '../domain/format/prevent-line-breaks';
 import { formatList, joinDetails } from './common';
 import { FOLD_STYLE_LABELS, jobStrings, PRODUCT_TYPE_LABELS } from './job';
 
@@ -50,7 +51,7 @@ export const homeStrings = {
     joinDetails(
       PRODUCT_TYPE_LABELS[job.productType],
       describeFormat(job, size),
-      jobStrings.copyCount(job.quantity),
+      preventLineBreaks(jobStrings.copyCount(job.quantity)),
     ),
   moreActions: name => `More actions for ${name}`,
   missingPrices: 'Needs the price list',

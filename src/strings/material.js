@@ -1,3 +1,4 @@
+import { preventLineBreaks } from '../domain/format/prevent-line-breaks';
 import { formatList } from './common';
 import { optionStrings } from './options';
 
@@ -39,8 +40,7 @@ export const materialStrings = {
       finishes.length > 0 ? formatFinishes(finishes) : 'No finishes',
     ].join('. '),
   paper: 'Paper',
-  // No-break spaces keep the phrase on one line.
-  thickness: lengthText => `about ${lengthText} thick`.replace(/ /g, '\u00A0'),
+  thickness: lengthText => preventLineBreaks(`about ${lengthText} thick`),
   showAllPapers: count => `Show all ${count} papers`,
   exampleNote: kinds =>
     `The ${formatExamples(

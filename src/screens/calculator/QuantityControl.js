@@ -71,7 +71,7 @@ export function QuantityControl() {
 }
 
 const styles = StyleSheet.create({
-  control: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  control: { paddingHorizontal: spacing.lg },
   input: { textAlign: 'right', fontFamily: fonts.bold, color: colors.primary },
   slider: { marginHorizontal: -spacing.xs },
   scale: {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
 import { MoneyField } from '../../components/fields/NumberField';
 import { SelectField } from '../../components/fields/SelectField';
-import { Fill, Row } from '../../components/Row';
+import { Row, WrappingFill } from '../../components/Row';
 import { Caption } from '../../components/Text';
 import { formatShortDate } from '../../domain/format/format-date';
 import { editConstraints, selectConstraints } from '../../store/compare-slice';
@@ -13,13 +13,12 @@ import { compareStrings } from '../../strings/compare';
 import { spacing } from '../../theme';
 import { DeadlineSheet } from './DeadlineSheet';
 
-const MIN_BUDGET_WIDTH = 100;
+const MIN_BUDGET_WIDTH = 110;
 // More than half the card at 320 pt, which would cut off the month.
-const MIN_DEADLINE_WIDTH = 138;
+const MIN_DEADLINE_WIDTH = 130;
 
 export function ConstraintsCard() {
   const dispatch = useDispatch();
-  const { fontScale } = useWindowDimensions();
   const currency = useSelector(selectCurrency);
   const { budget, deadline } = useSelector(selectConstraints);
   const [isSheetOpen, setSheetOpen] = useState(false);
@@ -32,7 +31,7 @@ export function ConstraintsCard() {
   return (
     <Card style={styles.card}>
       <Row style={styles.fields}>
-        <Fill style={{ minWidth: MIN_BUDGET_WIDTH * fontScale }}>
+        <WrappingFill minWidth={MIN_BUDGET_WIDTH}>
           <MoneyField
             label={compareStrings.budget}
             placeholder={compareStrings.noBudget}
@@ -41,8 +40,8 @@ export function ConstraintsCard() {
             value={budget}
             onChange={value => dispatch(editConstraints({ budget: value }))}
           />
-        </Fill>
-        <Fill style={{ minWidth: MIN_DEADLINE_WIDTH * fontScale }}>
+        </WrappingFill>
+        <WrappingFill minWidth={MIN_DEADLINE_WIDTH}>
           <SelectField
             label={compareStrings.deadline}
             value={
@@ -50,7 +49,7 @@ export function ConstraintsCard() {
             }
             onPress={() => setSheetOpen(true)}
           />
-        </Fill>
+        </WrappingFill>
       </Row>
       {budget === null && deadline === null && (
         <Caption>{compareStrings.constraintsHint}</Caption>

@@ -2,13 +2,17 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { fitCheckerStrings } from '../../strings/fit-checker';
-import { colors, radii, shadows, spacing } from '../../theme';
+import { colors, metrics, radii, shadows, spacing } from '../../theme';
 
 export function ImportProgress() {
   return (
     <Row style={styles.pill}>
       <ActivityIndicator aria-hidden color={colors.onPrimary} />
-      <Text color="onPrimary" accessibilityLiveRegion="polite">
+      <Text
+        color="onPrimary"
+        maxFontSizeMultiplier={metrics.barFontScaleLimit}
+        accessibilityLiveRegion="polite"
+      >
         {fitCheckerStrings.readingDesign}
       </Text>
     </Row>

@@ -123,7 +123,7 @@ export function FoldScreen() {
           <ArtworkNotice artwork={artwork} />
         </ScrollBody>
       </PreviewLayout>
-      <PriceBar />
+      <PriceBar spansColumns />
     </Screen>
   );
 }
