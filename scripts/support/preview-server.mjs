@@ -12,18 +12,36 @@ const VITE_CONFIG_PATH = path.resolve(
   '../../dev/vite.config.mjs',
 );
 
-const { writeData } = await importAppModules(['src/storage/write-data.js']);
+const { createFakeMmkv, createKeyValueStore, writeData } =
+  await importAppModules([
+    'src/services/key-value-store.js',
+    'src/storage/write-data.js',
+    'test/fakes/mmkv.js',
+  ]);
 
 /** Returns the localStorage entries that the app would write for `data`. */
 function createStorageEntries(data) {
-  const entries = [];
-  const keyValueStore = {
-    getString: () => undefined,
-    setString: (key, value) =>
-      entries.push({ name: STORAGE_KEY_PREFIX + key, value }),
-  };
-  writeData(keyValueStore, data);
-  return entries;
+  const mmkv = createFakeMmkv();
+  writeData(createKeyValueStore({ createMMKV: () => mmkv }), data);
+  return Array.from(mmkv.values, ([key, value]) => ({
+    name: STORAGE_KEY_PREFIX + key,
+    value,
+  }));
+}
+
+/** Playwright's storageState option takes up to a minute for 5,000 jobs. */
+async function storeEntries(page, entries) {
+  await page.route(
+    '/blank',
+    route => route.fulfill({ contentType: 'text/html', body: '' }),
+    { times: 1 },
+  );
+  await page.goto('/blank');
+  await page.evaluate(
+    items =>
+      items.forEach(({ name, value }) => localStorage.setItem(name, value)),
+    entries,
+  );
 }
 
 /**
@@ -62,11 +80,10 @@ export async function startPreviewServer(viteOverrides = {}) {
    * Chromium limits localStorage to about 5 million characters.
    */
   async function openPage({ data, ...pageOptions } = {}) {
-    const localStorage = data ? createStorageEntries(data) : [];
-    const page = await createPage({
-      storageState: { cookies: [], origins: [{ origin, localStorage }] },
-      ...pageOptions,
-    });
+    const page = await createPage(pageOptions);
+    if (data) {
+      await storeEntries(page, createStorageEntries(data));
+    }
     await page.goto('/?fullscreen');
     return page;
   }
