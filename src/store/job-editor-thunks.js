@@ -10,7 +10,11 @@ import { selectData, selectPriceList } from './data-slice';
 import { createId, createTimestamp } from './identifiers';
 import { loadJobEditor, setWorkingJob } from './job-editor-slice';
 import { showMessage } from './session-slice';
-import { selectBaselineJob, selectWorkingJob } from './working-job-selectors';
+import {
+  selectBaselineJob,
+  selectHasUnsavedJob,
+  selectWorkingJob,
+} from './working-job-selectors';
 
 function getDefaultName(job, priceList) {
   return jobStrings.getDefaultName(
@@ -105,6 +109,10 @@ export const discardUnsavedJob = jobId => (dispatch, getState) => {
 /** Returns the working copy to its baseline and deletes its stored edits. */
 export const discardJobEdits = () => (dispatch, getState) => {
   const job = selectBaselineJob(getState()) ?? selectWorkingJob(getState());
-  dispatch(loadJobEditor({ job }));
-  dispatch(discardUnsavedJob(job.id));
+  const { unsavedJobs } = selectData(getState());
+  // Every exit from the Calculator ends here, and the clean-up reads every job.
+  if (selectHasUnsavedJob(getState()) || findById(unsavedJobs, job.id)) {
+    dispatch(loadJobEditor({ job }));
+    dispatch(discardUnsavedJob(job.id));
+  }
 };
