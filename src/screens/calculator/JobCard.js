@@ -32,11 +32,20 @@ import {
 import { fitCheckerTool } from '../fit-checker/fit-checker-tool';
 import { useStatusAction } from '../fit-checker/use-status-action';
 
-function NameField({ job }) {
+// Each part selects only what it shows, so a slider step renders few of them.
+const selectProductType = state => selectWorkingJob(state).productType;
+
+function WorkingJobThumbnail() {
+  return <JobThumbnail job={useSelector(selectWorkingJob)} />;
+}
+
+function NameField() {
   const dispatch = useDispatch();
+  const jobName = useSelector(state => selectWorkingJob(state).name);
+  const productType = useSelector(selectProductType);
   const size = useSelector(state => selectJobOptions(state).size);
   const { inputProps, error } = useParsedInput({
-    value: job.name,
+    value: jobName,
     onChange: name => dispatch(editJob({ name })),
     parse: text => parseText(text, MAX_JOB_NAME_LENGTH),
     format: String,
@@ -46,7 +55,7 @@ function NameField({ job }) {
       <Row style={styles.nameRow}>
         <TextInput
           aria-label={calculatorStrings.jobName}
-          placeholder={jobStrings.getDefaultName(size, job.productType)}
+          placeholder={jobStrings.getDefaultName(size, productType)}
           placeholderTextColor={colors.textSecondary}
           maxFontSizeMultiplier={fontScaleLimits.title}
           returnKeyType="done"
@@ -81,29 +90,36 @@ function StatusButton({ validateFields }) {
   );
 }
 
+function ProductTypeControl() {
+  const dispatch = useDispatch();
+  const value = useSelector(selectProductType);
+  return (
+    <SegmentedControl
+      label={calculatorStrings.productType}
+      values={PRODUCT_TYPES}
+      labels={PRODUCT_TYPE_LABELS}
+      value={value}
+      onChange={productType => dispatch(editJob({ productType }))}
+    />
+  );
+}
+
 /** "Re-check" and "Mark ready" store the job, so they wait for `validateFields()`. */
 export function JobCard({ validateFields }) {
-  const dispatch = useDispatch();
-  const job = useSelector(selectWorkingJob);
+  const status = useSelector(state => selectWorkingJob(state).status);
   return (
     <Card style={styles.card}>
       <Row>
-        <JobThumbnail job={job} />
+        <WorkingJobThumbnail />
         <Fill>
-          <NameField job={job} />
+          <NameField />
           <Row style={styles.statusRow}>
-            <StatusBadge status={job.status} testID="job-status" />
+            <StatusBadge status={status} testID="job-status" />
             <StatusButton validateFields={validateFields} />
           </Row>
         </Fill>
       </Row>
-      <SegmentedControl
-        label={calculatorStrings.productType}
-        values={PRODUCT_TYPES}
-        labels={PRODUCT_TYPE_LABELS}
-        value={job.productType}
-        onChange={productType => dispatch(editJob({ productType }))}
-      />
+      <ProductTypeControl />
     </Card>
   );
 }
