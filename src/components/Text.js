@@ -1,7 +1,6 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
-import { Text as MaterialText } from '@react-native-material/core';
-import { colors, fonts, fontScaleLimits, metrics } from '../theme';
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { colors, fonts, fontScaleLimits, metrics, typography } from '../theme';
 
 const FontScaleLimitContext = createContext(undefined);
 
@@ -25,11 +24,16 @@ export function Text({
 }) {
   const fontScaleLimit = useContext(FontScaleLimitContext);
   return (
-    <MaterialText
-      variant={variant}
-      color={colors[color]}
+    // Material's Text computes an unused contrast colour on every mount.
+    <NativeText
       maxFontSizeMultiplier={fontScaleLimit ?? fontScaleLimits[variant]}
-      style={[isBold && styles.bold, isCentered && styles.centered, style]}
+      style={[
+        variantStyles[variant],
+        colorStyles[color],
+        isBold && styles.bold,
+        isCentered && styles.centered,
+        style,
+      ]}
       {...props}
     />
   );
@@ -54,6 +58,14 @@ export function FittedText({ style, ...props }) {
     />
   );
 }
+
+const variantStyles = StyleSheet.create(typography);
+
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   fitted: { maxWidth: '100%' },
