@@ -72,5 +72,5 @@ test('a British designer corrects a two-sided A4 tri-fold exported without bleed
   await page.reload();
   await pressButton(page, /^A4 brochure/);
   await expect(page.getByTestId('job-status')).toHaveText('Ready');
-  await expect(getTotal(page)).toHaveText('£41.20');
+  await expect(getTotal(page)).toHaveText('£34.20');
 });

@@ -1,5 +1,4 @@
 import { createSamplePriceList } from '../../../src/domain/price-list/sample-price-list';
-import { CHARGEABLE_FOLD_STYLES } from '../../../src/domain/price-list/shop-pricing';
 
 const createSample = options =>
   createSamplePriceList({ labels: {}, createId: () => 'id', ...options });
@@ -16,10 +15,10 @@ it.each([
   },
 );
 
-it('charges for every fold and binding', () => {
-  const { foldCharges } = createSample({ region: 'metric' });
+it('sets no shop pricing, which the editor keeps collapsed', () => {
+  const { foldCharges, minimumCharge, quantityDiscounts } = createSample({
+    region: 'metric',
+  });
 
-  expect(foldCharges.map(charge => charge.foldStyle)).toEqual(
-    CHARGEABLE_FOLD_STYLES,
-  );
+  expect(foldCharges ?? minimumCharge ?? quantityDiscounts).toBeUndefined();
 });

@@ -25,15 +25,6 @@ const COMMON_PRICES = {
 
 const INK_SURCHARGES_PCT = { light: 0, medium: 10, heavy: 25 };
 
-const FOLD_CHARGES = [
-  { foldStyle: 'half-fold', perCopy: 0.01, flatFee: 5 },
-  { foldStyle: 'tri-fold', perCopy: 0.02, flatFee: 5 },
-  { foldStyle: 'z-fold', perCopy: 0.02, flatFee: 5 },
-  { foldStyle: 'gate-fold', perCopy: 0.03, flatFee: 10 },
-  { foldStyle: 'saddle-stitch', perCopy: 0.12, flatFee: 15 },
-  { foldStyle: 'perfect-bound', perCopy: 0.9, flatFee: 35 },
-];
-
 // `currencies` are those in which the figures are realistic, the default first.
 const SAMPLES_BY_REGION = {
   metric: {
@@ -119,7 +110,6 @@ export function createSamplePriceList({
     setupFee,
     isSample: true,
     inkTiers,
-    foldCharges: FOLD_CHARGES,
   };
   for (const [group, pricesByKey] of Object.entries(prices)) {
     const presets = getPresets(group);
