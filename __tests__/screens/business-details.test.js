@@ -61,7 +61,7 @@ test('a typed rate shows an example', async () => {
 
   await typeText('Tax rate', '7.5');
 
-  expect(screen.getByText(/€100.00 is quoted at €107.50/)).toBeOnTheScreen();
+  expect(screen.getByText(/\$100.00 is quoted at \$107.50/)).toBeOnTheScreen();
 });
 
 test.each([
