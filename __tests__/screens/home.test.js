@@ -72,6 +72,19 @@ describe('filtering', () => {
     expect(getListedNames()).toEqual(['Café menu']);
   });
 
+  it('ignores a late layout event from a row that the search removed', async () => {
+    await renderTwoJobs();
+    let cell = screen.getByText('Harbour Nights');
+    while (cell.props.index === undefined) {
+      cell = cell.parent;
+    }
+    const { onLayout } = cell.props;
+    await typeText('Search jobs', 'cafe');
+
+    const event = { nativeEvent: { layout: { width: 390, height: 90 } } };
+    expect(() => onLayout(event)).not.toThrow();
+  });
+
   it('shows the jobs of one status', async () => {
     await renderTwoJobs();
     await pressRadio('Checked');
