@@ -133,3 +133,18 @@ it("a screen reader's presses, which have no timestamp, all count", async () => 
 
   expect(screen.getByRole('heading', { name: /^About/ })).toBeOnTheScreen();
 });
+
+it('two quick presses at distant positions both count', async () => {
+  await renderApp(buildJobData());
+
+  for (const [name, pageY] of [
+    ['Settings', 30],
+    [/^About/, 450],
+  ]) {
+    await fireEvent.press(getButton(name), {
+      nativeEvent: { timestamp: Date.now(), pageX: 360, pageY },
+    });
+  }
+
+  expect(screen.getByRole('heading', { name: /^About/ })).toBeOnTheScreen();
+});
