@@ -37,6 +37,15 @@ it('carries the chosen tier back to the Calculator', async () => {
   expect(getTotalText()).toBe('€195.00');
 });
 
+it("updates the Calculator's breakdown and finish prices on return", async () => {
+  await pressRadio(/^Express/);
+  await pressButton('Done');
+  expect(screen.getByTestId('breakdown')).toHaveTextContent(
+    /Turnaround€65\.00Total€195\.00/,
+  );
+  expect(screen.getByText('+€127.50')).toBeOnTheScreen();
+});
+
 it('counts from the new day when the app returns to the foreground', async () => {
   jest.setSystemTime(new Date(2027, 0, 15, 0, 5));
   await emitAppState('active');

@@ -5,7 +5,7 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { fieldStyles } from './FieldFrame';
 
-export function SearchField({ label, value, onChange, style }) {
+export function SearchField({ label, value, onChange, onFocus, style }) {
   return (
     <View style={[styles.field, style]}>
       <Icon name="magnify" color="textSecondary" />
@@ -15,6 +15,7 @@ export function SearchField({ label, value, onChange, style }) {
         placeholderTextColor={colors.textSecondary}
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

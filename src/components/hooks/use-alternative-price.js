@@ -9,15 +9,16 @@ import {
   selectPrice,
   selectWorkingJob,
 } from '../../store/working-job-selectors';
+import { useFocusedSelector } from './use-focused-selector';
 
 /**
  * Prices the working job with `changes`, for a choice to show before it is
  * tapped. Both texts are empty while the job has no price.
  */
 export function useAlternativePrice(changes) {
-  const job = useSelector(selectWorkingJob);
+  const job = useFocusedSelector(selectWorkingJob);
   const priceList = useSelector(selectPriceList);
-  const currentPrice = useSelector(selectPrice);
+  const currentPrice = useFocusedSelector(selectPrice);
   const price = calculatePrice({ ...job, ...changes }, priceList);
   const { currency } = priceList;
   return {

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
+import { useFocusedSelector } from '../../components/hooks/use-focused-selector';
 import { Row } from '../../components/Row';
 import { Caption, Heading, Text } from '../../components/Text';
 import { getPageFactor, isBoundStyle } from '../../domain/folding/fold-styles';
@@ -57,8 +58,8 @@ const Line = memo(function BreakdownLine({ lineKey, amountText }) {
 });
 
 export function BreakdownCard() {
-  const job = useSelector(selectWorkingJob);
-  const price = useSelector(selectPrice);
+  const job = useFocusedSelector(selectWorkingJob);
+  const price = useFocusedSelector(selectPrice);
   const currency = useSelector(selectCurrency);
   if (!price) {
     return null;

@@ -15,7 +15,7 @@ import { selectJobsNewestFirst } from '../../store/job-list-selectors';
 import { homeStrings } from '../../strings/home';
 import { STATUS_LABELS } from '../../strings/job';
 import { metrics, shadows, spacing } from '../../theme';
-import { filterJobs } from './filter-jobs';
+import { filterJobs, prepareSearch } from './filter-jobs';
 import { HomeNotices } from './HomeNotices';
 import { JobActionSheet } from './JobActionSheet';
 import { JobRow } from './JobRow';
@@ -25,6 +25,8 @@ const NO_FILTER = { query: '', status: 'all' };
 const STATUS_FILTERS = ['all', ...JOB_STATUSES];
 const STATUS_FILTER_LABELS = { all: homeStrings.allStatuses, ...STATUS_LABELS };
 const FLOATING_BUTTON_HEIGHT = 56;
+// About one row: each search keystroke renders the off-screen rows too.
+const DRAW_DISTANCE = 100;
 
 export function JobList() {
   const insets = useSafeAreaInsets();
@@ -41,6 +43,7 @@ export function JobList() {
         label={homeStrings.search}
         value={filter.query}
         onChange={query => setFilter({ ...filter, query })}
+        onFocus={() => prepareSearch(jobs)}
       />
       <SegmentedControl
         label={homeStrings.statusFilter}
@@ -72,6 +75,7 @@ export function JobList() {
         header={header}
         data={visibleJobs}
         keyExtractor={job => job.id}
+        drawDistance={DRAW_DISTANCE}
         renderItem={({ item, index }) => (
           <ListCardSegment
             isFirst={index === 0}

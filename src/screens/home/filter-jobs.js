@@ -18,6 +18,11 @@ function getSearchText(job) {
   return searchText;
 }
 
+/** Normalises the text of `jobs` ahead of the first keystroke. */
+export function prepareSearch(jobs) {
+  jobs.forEach(getSearchText);
+}
+
 /** Keeps the jobs whose name or product type matches `query`. `status` can be 'all'. */
 export function filterJobs(jobs, { query, status }) {
   const jobsWithStatus =

@@ -1,15 +1,20 @@
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
 import { Slider } from '../../components/Slider';
 import { SliderStopLabels } from '../../components/SliderStopLabels';
 import { SurchargeHeader } from '../../components/SurchargeHeader';
+import { selectJobOptions } from '../../store/working-job-selectors';
 import { optionStrings } from '../../strings/options';
 import { turnaroundStrings } from '../../strings/turnaround';
 
 const MAX_LABEL_COUNT = 4;
 
 /** A slider over `tiers`, which are ordered fastest first. */
-export function TimelineCard({ tiers, selectedTier, onSelect }) {
+export function TimelineCard({ tiers, onSelect }) {
+  const selectedTier = useSelector(
+    state => selectJobOptions(state).turnaroundTier,
+  );
   const labelledTiers =
     tiers.length > MAX_LABEL_COUNT ? [tiers[0], tiers.at(-1)] : tiers;
   const businessDays = optionStrings.businessDays(selectedTier);

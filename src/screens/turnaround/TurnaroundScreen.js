@@ -18,7 +18,10 @@ import { turnaroundStrings } from '../../strings/turnaround';
 import { ReadyDateCard } from './ReadyDateCard';
 import { TimelineCard } from './TimelineCard';
 
-function TierRow({ tier, isSelected, onPress }) {
+function TierRow({ tier, onPress }) {
+  const isSelected = useSelector(
+    state => selectJobOptions(state).turnaroundTier === tier,
+  );
   const today = useSelector(selectToday);
   const { totalText } = useAlternativePrice({ turnaroundId: tier.id });
   const readyDate = getReadyDate(today, tier.businessDays);
@@ -36,12 +39,10 @@ function TierRow({ tier, isSelected, onPress }) {
   );
 }
 
+// The cards and rows select the current tier, so a slider step does not render the list.
 export function TurnaroundScreen() {
   const dispatch = useDispatch();
   const { turnaroundTiers } = useSelector(selectPriceList);
-  const selectedTier = useSelector(
-    state => selectJobOptions(state).turnaroundTier,
-  );
   const tiers = useMemo(
     () => sortTiersBySpeed(turnaroundTiers),
     [turnaroundTiers],
@@ -53,11 +54,7 @@ export function TurnaroundScreen() {
         header={
           <>
             <ReadyDateCard slowestTier={tiers.at(-1)} />
-            <TimelineCard
-              tiers={tiers}
-              selectedTier={selectedTier}
-              onSelect={selectTier}
-            />
+            <TimelineCard tiers={tiers} onSelect={selectTier} />
           </>
         }
         data={tiers}
@@ -67,11 +64,7 @@ export function TurnaroundScreen() {
             isFirst={index === 0}
             isLast={index === tiers.length - 1}
           >
-            <TierRow
-              tier={item}
-              isSelected={item === selectedTier}
-              onPress={() => selectTier(item)}
-            />
+            <TierRow tier={item} onPress={() => selectTier(item)} />
           </ListCardSegment>
         )}
       />
