@@ -9,6 +9,8 @@ export const GUIDE_STYLES = {
   fold: { color: inkColors.yellow, width: 1.25, dashes: [8, 3, 2, 3] },
 };
 
+export const HIGHLIGHT_STYLE = { color: '#FF9F1A', width: 2 };
+
 /** Returns the dark stroke under a guide, which keeps it visible on any artwork. */
 export function getCasingStyle(style) {
   return { ...style, color: 'rgba(27, 31, 36, 0.55)', width: style.width + 1 };

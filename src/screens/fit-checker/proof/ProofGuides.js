@@ -9,9 +9,8 @@ import {
   BLEED_AREA_COLOR,
   getCasingStyle,
   GUIDE_STYLES,
+  HIGHLIGHT_STYLE,
 } from '../../../drawing/report/guide-styles';
-
-const HIGHLIGHT_STYLE = { color: '#FF9F1A', width: 2 };
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
