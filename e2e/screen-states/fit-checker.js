@@ -77,6 +77,10 @@ module.exports = [
     ],
   },
   {
+    name: 'fit-too-large',
+    steps: [...NO_DESIGN, chooseImage(7746, 7746), showText('Image too large')],
+  },
+  {
     name: 'fit-missing-file',
     steps: [
       launchDemo(renameDesignFiles),
