@@ -43,3 +43,16 @@ test('a tap on the label of a toggle row turns its switch on', async ({
 
   await expect(getControl(page, 'switch', 'Spot UV')).toBeChecked();
 });
+
+test('widening the window keeps the text typed in the Calculator', async ({
+  page,
+}) => {
+  await showScreenState(page, { steps: FLYER });
+  const quantityField = getControl(page, 'textbox', 'Exact quantity');
+  await quantityField.fill('2.5');
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+
+  await expect(page.getByTestId('breakdown')).toBeInViewport();
+  await expect(quantityField).toHaveValue('2.5');
+});

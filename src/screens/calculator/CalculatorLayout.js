@@ -7,28 +7,21 @@ import { NonShrinkingColumn } from './NonShrinkingColumn';
 /** One column of cards on a phone. In a wide window `costs` sit beside the rest. */
 export function CalculatorLayout({ notices, inputs, tools, costs }) {
   const isWide = useIsWideWindow();
-  if (!isWide) {
-    return (
-      <ScrollBody testID="calculator-scroll">
-        {notices}
-        {inputs}
-        <NonShrinkingColumn>
-          {tools}
-          {costs}
-        </NonShrinkingColumn>
-      </ScrollBody>
-    );
-  }
+  // Both layouts are one tree, so turning a tablet keeps typed text and open sheets.
+  const columnStyle = [styles.cards, isWide && styles.wideColumn];
   return (
-    <ScrollBody maxWidth="100%" testID="calculator-scroll">
+    <ScrollBody
+      maxWidth={isWide ? '100%' : undefined}
+      testID="calculator-scroll"
+    >
       {notices}
       <NonShrinkingColumn>
-        <View style={styles.columns}>
-          <View style={styles.column}>
+        <View style={[styles.cards, isWide && styles.wideLayout]}>
+          <View style={columnStyle}>
             {inputs}
             {tools}
           </View>
-          <View style={styles.column}>{costs}</View>
+          <View style={columnStyle}>{costs}</View>
         </View>
       </NonShrinkingColumn>
     </ScrollBody>
@@ -36,6 +29,7 @@ export function CalculatorLayout({ notices, inputs, tools, costs }) {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: spacing.md },
-  column: { flex: 1, gap: spacing.md },
+  cards: { gap: spacing.md },
+  wideLayout: { flexDirection: 'row' },
+  wideColumn: { flex: 1 },
 });

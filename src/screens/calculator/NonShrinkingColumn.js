@@ -1,28 +1,23 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { View } from 'react-native';
 
 /**
- * A column of cards that keeps its greatest height. Notices and breakdown lines
- * come and go during a drag, and content that shrinks while it is scrolled to its
- * end would move the sliders above it.
+ * Keeps the greatest height that its content has had at the current width.
+ * Notices and breakdown lines come and go during a drag, and content that shrinks
+ * while it is scrolled to its end would move the sliders.
  */
 export function NonShrinkingColumn({ children }) {
-  const [minHeight, setMinHeight] = useState(0);
+  const [size, setSize] = useState({ width: 0, height: 0 });
 
   function handleLayout({ nativeEvent: { layout } }) {
-    setMinHeight(height => Math.max(height, layout.height));
+    if (layout.width !== size.width || layout.height > size.height) {
+      setSize(layout);
+    }
   }
 
   return (
-    <View style={{ minHeight }}>
-      <View onLayout={handleLayout} style={styles.column}>
-        {children}
-      </View>
+    <View style={{ minHeight: size.height }}>
+      <View onLayout={handleLayout}>{children}</View>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { gap: spacing.md },
-});
