@@ -39,7 +39,7 @@ export function PaperTile({ paper, isSelected, onPress }) {
       >
         {paper.label}
       </Caption>
-      <Caption style={styles.text}>{priceText}</Caption>
+      <Caption style={[styles.text, styles.price]}>{priceText}</Caption>
     </Touchable>
   );
 }
@@ -74,4 +74,5 @@ const styles = StyleSheet.create({
   },
   selectedRing: { borderColor: colors.primary },
   text: { paddingHorizontal: 1, fontSize: 12, lineHeight: 16 },
+  price: { paddingHorizontal: spacing.sm },
 });
