@@ -2,6 +2,8 @@ import { showScreenState } from '../../e2e/screen-states/index.js';
 import { captureStableFrame } from '../../e2e/support/stable-frame.js';
 
 const STEP_TIMEOUT_MS = 60000;
+// After a resize, Skia shows its previous picture until the scene renders again.
+const REDRAW_DELAY_MS = 600;
 
 /** Resolves to a handle of the top layer's scroll view, or of the body if none overflows. */
 function findScrollView(page) {
@@ -42,6 +44,7 @@ async function captureScrolledFrames(page) {
 async function emulateDevice(page, session, { viewport, insets }) {
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize(viewport);
+  await page.waitForTimeout(REDRAW_DELAY_MS);
 }
 
 /**
