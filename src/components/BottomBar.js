@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Surface } from '@react-native-material/core';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { metrics, radii, shadows, spacing } from '../theme';
+import { colors, metrics, radii, shadows, spacing } from '../theme';
 import { useIsWideWindow } from './hooks/use-is-wide-window';
 import { Row } from './Row';
 import { PinnedTextScope } from './Text';
@@ -15,7 +14,7 @@ export function BottomBar({ header, spansColumns, children }) {
   const isWide = useIsWideWindow();
   const maxWidth = spansColumns && isWide ? '100%' : metrics.readableWidth;
   return (
-    <Surface
+    <View
       style={[
         styles.bar,
         { paddingBottom: Math.max(insets.bottom, spacing.md) },
@@ -27,7 +26,7 @@ export function BottomBar({ header, spansColumns, children }) {
           <Row>{children}</Row>
         </PinnedTextScope>
       </View>
-    </Surface>
+    </View>
   );
 }
 
@@ -37,6 +36,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
     boxShadow: shadows.bar,
   },
   content: {

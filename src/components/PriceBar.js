@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { createSelector } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { formatShortDate } from '../domain/format/format-date';
 import { formatMoney, formatUnitPrice } from '../domain/format/format-money';
@@ -17,6 +18,10 @@ import { Caption, FittedText, Text } from './Text';
 
 // The button and its gap, at the largest font scale that the bar allows.
 const BUTTON_WIDTH = 136;
+
+const selectReadyText = createSelector([selectReadyDate], readyDate =>
+  preventLineBreaks(jobStrings.readyOn(formatShortDate(readyDate))),
+);
 
 function getTotalFontSize(totalText, width) {
   const fontSize = Math.floor(width / estimateTextWidth(totalText, 1));
@@ -39,7 +44,7 @@ function Total({ totalText, width }) {
 }
 
 function PriceDetails({ price }) {
-  const readyDate = useSelector(selectReadyDate);
+  const readyText = useSelector(selectReadyText);
   const { currency, isSample } = useSelector(selectPriceList);
   if (!price) {
     return <Text color="fail">{jobStrings.invalidPageCount}</Text>;
@@ -49,7 +54,7 @@ function PriceDetails({ price }) {
       <Caption testID="price-details">
         {joinDetails(
           jobStrings.each(formatUnitPrice(price.unitPrice, currency)),
-          preventLineBreaks(jobStrings.readyOn(formatShortDate(readyDate))),
+          readyText,
         )}
       </Caption>
       {isSample && (

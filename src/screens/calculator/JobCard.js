@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { StatusBadge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -35,8 +35,15 @@ import { useStatusAction } from '../fit-checker/use-status-action';
 // Each part selects only what it shows, so a slider step renders few of them.
 const selectProductType = state => selectWorkingJob(state).productType;
 
+function selectThumbnailFields(state) {
+  const { sizeId, orientation, paperId, designId } = selectWorkingJob(state);
+  return { sizeId, orientation, paperId, designId };
+}
+
 function WorkingJobThumbnail() {
-  return <JobThumbnail job={useSelector(selectWorkingJob)} />;
+  return (
+    <JobThumbnail job={useSelector(selectThumbnailFields, shallowEqual)} />
+  );
 }
 
 function NameField() {
