@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { STATUS_LABELS } from '../strings/job';
 import { radii, spacing, tones } from '../theme';
@@ -23,7 +24,7 @@ export function Badge({ label, icon, tone, testID }) {
   );
 }
 
-export function StatusBadge({ status, testID }) {
+export const StatusBadge = memo(function JobStatusBadge({ status, testID }) {
   return (
     <Badge
       label={STATUS_LABELS[status]}
@@ -31,7 +32,7 @@ export function StatusBadge({ status, testID }) {
       {...STATUS_APPEARANCES[status]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

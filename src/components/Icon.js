@@ -1,8 +1,13 @@
+import { memo } from 'react';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { colors } from '../theme';
 
 /** A decorative icon. `color` is a key of the theme's colors. */
-export function Icon({ name, size = 22, color = 'primary' }) {
+export const Icon = memo(function DecorativeIcon({
+  name,
+  size = 22,
+  color = 'primary',
+}) {
   return (
     <MaterialDesignIcons
       aria-hidden
@@ -11,4 +16,4 @@ export function Icon({ name, size = 22, color = 'primary' }) {
       color={colors[color]}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
@@ -21,37 +21,66 @@ import { JobActionSheet } from './JobActionSheet';
 import { JobRow } from './JobRow';
 import { StartButton } from './StartButton';
 
-const NO_FILTER = { query: '', status: 'all' };
 const STATUS_FILTERS = ['all', ...JOB_STATUSES];
 const STATUS_FILTER_LABELS = { all: homeStrings.allStatuses, ...STATUS_LABELS };
 const FLOATING_BUTTON_HEIGHT = 56;
 // About one row: each search keystroke renders the off-screen rows too.
 const DRAW_DISTANCE = 100;
 
+// Memoised, so that a search keystroke renders only the field and the rows.
+const Notices = memo(HomeNotices);
+
+const StatusFilter = memo(function JobStatusFilter(props) {
+  return (
+    <SegmentedControl
+      label={homeStrings.statusFilter}
+      values={STATUS_FILTERS}
+      labels={STATUS_FILTER_LABELS}
+      {...props}
+    />
+  );
+});
+
+const FloatingButton = memo(function FloatingStartButton({ bottom }) {
+  return (
+    <View style={[styles.floatingArea, { bottom }]}>
+      <PinnedTextScope>
+        <StartButton
+          priceListLabel={homeStrings.completePriceList}
+          style={styles.floatingButton}
+        />
+      </PinnedTextScope>
+    </View>
+  );
+});
+
 export function JobList() {
   const insets = useSafeAreaInsets();
   const jobs = useSelector(selectJobsNewestFirst);
-  const [filter, setFilter] = useState(NO_FILTER);
+  const [query, setQuery] = useState('');
+  const [status, setStatus] = useState('all');
   const [actionJob, setActionJob] = useState(null);
-  const visibleJobs = useMemo(() => filterJobs(jobs, filter), [jobs, filter]);
+  const visibleJobs = useMemo(
+    () => filterJobs(jobs, { query, status }),
+    [jobs, query, status],
+  );
   const buttonBottom = insets.bottom + spacing.lg;
+
+  function clearFilters() {
+    setQuery('');
+    setStatus('all');
+  }
 
   const header = (
     <>
-      <HomeNotices />
+      <Notices />
       <SearchField
         label={homeStrings.search}
-        value={filter.query}
-        onChange={query => setFilter({ ...filter, query })}
+        value={query}
+        onChange={setQuery}
         onFocus={() => prepareSearch(jobs)}
       />
-      <SegmentedControl
-        label={homeStrings.statusFilter}
-        values={STATUS_FILTERS}
-        labels={STATUS_FILTER_LABELS}
-        value={filter.status}
-        onChange={status => setFilter({ ...filter, status })}
-      />
+      <StatusFilter value={status} onChange={setStatus} />
     </>
   );
 
@@ -64,7 +93,7 @@ export function JobList() {
       <Button
         label={homeStrings.showAllJobs}
         variant="secondary"
-        onPress={() => setFilter(NO_FILTER)}
+        onPress={clearFilters}
       />
     </EmptyState>
   );
@@ -88,16 +117,7 @@ export function JobList() {
         bottomPadding={buttonBottom + FLOATING_BUTTON_HEIGHT + spacing.lg}
         testID="job-list"
       />
-      {visibleJobs.length > 0 && (
-        <View style={[styles.floatingArea, { bottom: buttonBottom }]}>
-          <PinnedTextScope>
-            <StartButton
-              priceListLabel={homeStrings.completePriceList}
-              style={styles.floatingButton}
-            />
-          </PinnedTextScope>
-        </View>
-      )}
+      {visibleJobs.length > 0 && <FloatingButton bottom={buttonBottom} />}
       {actionJob && (
         <JobActionSheet job={actionJob} onClose={() => setActionJob(null)} />
       )}
