@@ -12,6 +12,7 @@ import { metrics, spacing, typography } from '../theme';
 import { BottomBar } from './BottomBar';
 import { Button } from './Button';
 import { estimateTextWidth } from './estimate-text-width';
+import { useAnnouncement } from './hooks/use-announcement';
 import { useGoBack } from './hooks/use-go-back';
 import { Fill } from './Row';
 import { Caption, FittedText, Text } from './Text';
@@ -33,7 +34,6 @@ function Total({ totalText, width }) {
     <FittedText
       variant="total"
       color="primary"
-      accessibilityLiveRegion="polite"
       maxFontSizeMultiplier={1}
       style={{ fontSize: getTotalFontSize(totalText, width) }}
       testID="price-total"
@@ -73,6 +73,7 @@ export function PriceBar({ spansColumns, children }) {
   const price = useSelector(selectPrice);
   const { currency } = useSelector(selectPriceList);
   const totalText = price && formatMoney(price.total, currency);
+  useAnnouncement(price && `${jobStrings.total} ${totalText}`);
   const fullWidth = Math.min(width, metrics.readableWidth) - 2 * spacing.lg;
   const inlineWidth = fullWidth - BUTTON_WIDTH;
   // A total that would be small beside the button takes a line above it.

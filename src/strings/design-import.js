@@ -27,7 +27,7 @@ function describeExcess(found, limit, fit) {
   };
 }
 
-/** Returns the `{ title, message }` for an error of importDesignFile. */
+/** Returns the `{ title, message }` for an error of chooseDesign. */
 export function describeImportError(error, fit) {
   switch (error.code) {
     case 'too-many-pixels':
@@ -45,6 +45,11 @@ export function describeImportError(error, fit) {
         message: `Quoin cannot check ${format} files. Export the design as PNG or JPEG.`,
       };
     }
+    case 'permission-denied':
+      return {
+        title: designImportStrings.permissionTitle,
+        message: designImportStrings.permissionMessage,
+      };
     case 'write-failed':
       return {
         title: commonStrings.couldNotSave,

@@ -9,7 +9,12 @@ import { isDpiLostToBleed } from '../domain/preflight/fit-advice';
 import { FIT_CHECKS } from '../domain/preflight/fit-report';
 import { MAX_PIXEL_COUNT } from '../domain/preflight/image-file';
 import { getProofGeometry } from '../domain/preflight/proof-geometry';
-import { formatFitSize, formatPixelSize, roundEstimate } from './fit-checker';
+import {
+  formatFitSize,
+  formatPixelSize,
+  roundEstimate,
+  VERDICT_LABELS,
+} from './fit-checker';
 
 export const PIXEL_LIMIT_TEXT = `${MAX_PIXEL_COUNT / 1e6} megapixels`;
 
@@ -129,4 +134,11 @@ export function describeVerdicts(fit) {
         : verdict !== 'pass';
     return { check, title, verdict, finding, fix: hasFix ? fix : null };
   });
+}
+
+/** Formats "Bleed: Pass. Resolution: Warn. …" for a screen reader. */
+export function summarizeVerdicts({ result }) {
+  return FIT_CHECKS.map(
+    check => `${CHECKS[check].title}: ${VERDICT_LABELS[result[check]]}.`,
+  ).join(' ');
 }

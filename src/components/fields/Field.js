@@ -29,7 +29,7 @@ export function Field({
 }) {
   const { fontScale } = useWindowDimensions();
   const [isFocused, setFocused] = useState(false);
-  const { inputProps, error, notice } = useParsedInput({
+  const { inputProps, error, notice, validationCount } = useParsedInput({
     value,
     onChange,
     parse,
@@ -67,10 +67,12 @@ export function Field({
 
   return (
     <FieldFrame
-      label={inlineLabel ? undefined : label}
+      label={label}
+      isLabelHidden={Boolean(inlineLabel)}
       hint={hint}
       error={error && describeProblem(error)}
       notice={notice && describeProblem(notice)}
+      validationCount={validationCount}
     >
       {inlineLabel ? (
         <Row style={styles.inlineRow}>

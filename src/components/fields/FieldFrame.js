@@ -1,23 +1,40 @@
 import { Children } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, metrics, radii, spacing, typography } from '../../theme';
+import { useAnnouncement } from '../hooks/use-announcement';
 import { Caption } from '../Text';
 
 const MIN_FIELD_WIDTH = 120;
 
-/** Puts a label above a control and, below it, an error, a notice or a hint. */
-export function FieldFrame({ label, error, notice, hint, children }) {
+/**
+ * Puts a label above a control and, below it, an error, a notice or a hint. An
+ * error or notice is announced, and again whenever `validationCount` changes.
+ */
+export function FieldFrame({
+  label,
+  isLabelHidden,
+  error,
+  notice,
+  hint,
+  validationCount,
+  children,
+}) {
+  const problem = error ?? notice;
+  useAnnouncement(
+    label && problem ? `${label}: ${problem}` : problem,
+    validationCount,
+  );
   return (
     <View style={styles.frame}>
-      {label && <Caption>{label}</Caption>}
+      {label && !isLabelHidden && <Caption>{label}</Caption>}
       {children}
       {error && (
-        <Caption role="alert" accessibilityLiveRegion="polite" color="fail">
+        <Caption role="alert" color="fail">
           {error}
         </Caption>
       )}
       {notice && (
-        <Caption role="alert" accessibilityLiveRegion="polite" color="warn">
+        <Caption role="alert" color="warn">
           {notice}
         </Caption>
       )}

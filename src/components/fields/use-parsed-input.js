@@ -8,7 +8,8 @@ import { FormContext } from './use-form';
  *
  * @param {function} options.parse text to `{ value, notice }` or `{ error }`
  * @param {function} options.format value to text
- * @returns `{ inputProps, error, notice }`
+ * @returns `{ inputProps, error, notice, validationCount }`, where the last is the
+ *   number of times that the form has rejected this field
  */
 export function useParsedInput({ value, onChange, parse, format }) {
   const registerInvalidField = useContext(FormContext);
@@ -16,6 +17,7 @@ export function useParsedInput({ value, onChange, parse, format }) {
   // The typed `text` and its `notice`, with the `value` in force after it.
   const [entry, setEntry] = useState(null);
   const [isErrorVisible, setErrorVisible] = useState(false);
+  const [validationCount, setValidationCount] = useState(0);
 
   if (entry && entry.value !== value) {
     // Another control changed the value.
@@ -29,7 +31,10 @@ export function useParsedInput({ value, onChange, parse, format }) {
   useEffect(() => {
     const field = {
       isTyped,
-      showError: () => setErrorVisible(true),
+      showError() {
+        setErrorVisible(true);
+        setValidationCount(count => count + 1);
+      },
       focusInput: () => inputRef.current.focus(),
     };
     return isInvalid ? registerInvalidField?.(field) : undefined;
@@ -60,5 +65,6 @@ export function useParsedInput({ value, onChange, parse, format }) {
     inputProps: { ref: inputRef, value: text, onChangeText, onBlur },
     error: isErrorVisible ? error : undefined,
     notice: entry?.notice,
+    validationCount,
   };
 }

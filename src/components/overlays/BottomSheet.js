@@ -14,6 +14,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '../../strings/common';
 import { colors, metrics, radii, spacing } from '../../theme';
+import { useAnnouncement } from '../hooks/use-announcement';
 import { IconButton } from '../IconButton';
 import { Fill, Row } from '../Row';
 import { Caption, Heading, PinnedTextScope } from '../Text';
@@ -40,6 +41,7 @@ export function BottomSheet({
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offset.get() }],
   }));
+  useAnnouncement(subtitle);
 
   useEffect(() => {
     // KeyboardAvoidingView misses a keyboard that was open before it mounted.
@@ -73,9 +75,7 @@ export function BottomSheet({
                 <Heading variant="header" numberOfLines={2}>
                   {title}
                 </Heading>
-                {subtitle && (
-                  <Caption accessibilityLiveRegion="polite">{subtitle}</Caption>
-                )}
+                {subtitle && <Caption>{subtitle}</Caption>}
               </PinnedTextScope>
             </Fill>
             <IconButton

@@ -1,10 +1,5 @@
 import { useEffect } from 'react';
-import {
-  AccessibilityInfo,
-  KeyboardAvoidingView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Snackbar } from '@react-native-material/core';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
@@ -24,7 +19,6 @@ export function MessageSnackbar() {
     if (!message) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(message.text);
     const timeout = setTimeout(
       () => dispatch(hideMessage()),
       DISPLAY_DURATION_MS,

@@ -1,6 +1,9 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectMessage } from '../../store/session-slice';
 import { commonStrings } from '../../strings/common';
+import { useAnnouncement } from '../hooks/use-announcement';
 import { Dialog } from './Dialog';
 import { FullScreenModal } from './FullScreenModal';
 import { MessageSnackbar } from './MessageSnackbar';
@@ -49,6 +52,9 @@ export function OverlayProvider({ children }) {
     () => createOverlayActions(setDialog, setSheetCount),
     [],
   );
+  // Announced here, because the snackbar remounts when a sheet opens or closes.
+  const message = useSelector(selectMessage);
+  useAnnouncement(message?.text, message);
   return (
     <OverlayActionsContext value={actions}>
       <OpenDialogContext value={dialog}>{children}</OpenDialogContext>

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { useAnnouncement } from '../../components/hooks/use-announcement';
 import { Icon } from '../../components/Icon';
 import { Fill, Row } from '../../components/Row';
 import { Caption, Heading, Text } from '../../components/Text';
@@ -33,7 +34,6 @@ function OfferSummary({ offer, caption, color, captionColor, onApply }) {
     <Row style={styles.offer}>
       <View
         accessible
-        aria-live="polite"
         style={[styles.summary, { flexBasis }]}
         testID="best-offer"
       >
@@ -62,9 +62,33 @@ function OfferSummary({ offer, caption, color, captionColor, onApply }) {
   );
 }
 
-/** The answer to the budget and deadline or, when nothing fits, what would. */
+function describeOffers(offers, comparison) {
+  if (!isFeasibleOffer(offers[0])) {
+    return compareStrings.noFeasibleOffer(offers);
+  }
+  const { changes, price } = offers[0];
+  const summary = compareStrings.offerSummary(
+    changes.quantity,
+    formatMoney(price.total, comparison.priceList.currency),
+  );
+  return `${compareStrings.bestOffer(comparison)}: ${summary}`;
+}
+
+/**
+ * The answer to the budget and deadline or, when nothing fits, what would. It is
+ * absent until one of them is set.
+ */
 export function BestOfferCard({ comparison, onApply }) {
-  const offers = useMemo(() => findBestOffers(comparison), [comparison]);
+  const hasConstraint =
+    comparison.budget !== null || comparison.deadline !== null;
+  const offers = useMemo(
+    () => (hasConstraint ? findBestOffers(comparison) : null),
+    [comparison, hasConstraint],
+  );
+  useAnnouncement(offers && describeOffers(offers, comparison));
+  if (!offers) {
+    return null;
+  }
   if (isFeasibleOffer(offers[0])) {
     return (
       <Card style={[styles.card, styles.feasible]}>

@@ -22,7 +22,7 @@ export function ComparisonList() {
   const dispatch = useDispatch();
   const form = useForm();
   const comparison = useComparison({ isBudgetInvalid: form.hasInvalidField });
-  const { priceList, budget, deadline } = comparison;
+  const { priceList, budget } = comparison;
   const [dimensionName, setDimensionName] = useState('quantity');
   const [quantityWindow, setQuantityWindow] = useQuantityWindow(comparison);
   const dimension = DIMENSIONS[dimensionName];
@@ -66,9 +66,7 @@ export function ComparisonList() {
       <FormContext value={form.registerInvalidField}>
         <ConstraintsCard />
       </FormContext>
-      {(budget !== null || deadline !== null) && (
-        <BestOfferCard comparison={comparison} onApply={applyBestOffer} />
-      )}
+      <BestOfferCard comparison={comparison} onApply={applyBestOffer} />
       <SegmentedControl
         label={compareStrings.dimension}
         values={Object.keys(DIMENSIONS)}

@@ -16,6 +16,7 @@ import { fitCheckerStrings } from '../../strings/fit-checker';
 import { fitStatusStrings } from '../../strings/fit-status';
 import { FitView } from './FitView';
 import { PermissionView } from './PermissionView';
+import { useFitAnnouncement } from './use-fit-announcement';
 
 /** The optional route parameter `side` names the side to show first. */
 export function FitCheckerScreen({ route }) {
@@ -24,6 +25,7 @@ export function FitCheckerScreen({ route }) {
   const fits = useSelector(selectFits);
   const importError = useSelector(selectImportError);
   const fit = fits.find(element => element.side === side) ?? fits[0];
+  useFitAnnouncement(fit);
 
   useUnsavedChangesPrompt({
     hasUnsavedChanges: fits.some(element => element.isCandidate),

@@ -8,11 +8,7 @@ export function ImportProgress() {
   return (
     <Row style={styles.pill}>
       <ActivityIndicator aria-hidden color={colors.onPrimary} />
-      <Text
-        color="onPrimary"
-        maxFontSizeMultiplier={metrics.barFontScaleLimit}
-        accessibilityLiveRegion="polite"
-      >
+      <Text color="onPrimary" maxFontSizeMultiplier={metrics.barFontScaleLimit}>
         {fitCheckerStrings.readingDesign}
       </Text>
     </Row>

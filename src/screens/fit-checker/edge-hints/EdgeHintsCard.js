@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { ListCard } from '../../../components/Card';
+import { useAnnouncement } from '../../../components/hooks/use-announcement';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { edgeHintStrings as strings } from '../../../strings/edge-hints';
@@ -62,6 +63,8 @@ function HintRow({ hints, onSelect }) {
  */
 export function EdgeHintsCard({ edgeHints, onSelect }) {
   const { status, hints, uncertainEdges } = edgeHints;
+  const badgeLabel = strings.badge(edgeHints);
+  useAnnouncement(badgeLabel && `${strings.title}: ${badgeLabel}`);
   if (status === 'none') {
     return null;
   }
@@ -71,15 +74,11 @@ export function EdgeHintsCard({ edgeHints, onSelect }) {
         title={strings.title}
         isTitleBold
         detail={strings.summary(edgeHints)}
-        aria-live="polite"
         badge={
           status === 'checking' ? (
             <ActivityIndicator aria-hidden color={colors.primary} />
           ) : (
-            <Badge
-              label={strings.badge(edgeHints)}
-              {...BADGES_BY_STATUS[status]}
-            />
+            <Badge label={badgeLabel} {...BADGES_BY_STATUS[status]} />
           )
         }
       />
