@@ -1,4 +1,4 @@
-import { Children, Fragment } from 'react';
+import { Children, Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../theme';
 
@@ -6,9 +6,9 @@ export function Card({ style, ...props }) {
   return <View style={[styles.card, styles.padded, style]} {...props} />;
 }
 
-export function Divider() {
+export const Divider = memo(function RowDivider() {
   return <View style={styles.divider} />;
-}
+});
 
 /** A card of full-width rows with a divider between them. */
 export function ListCard({ children, style, ...props }) {

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
-import { ListCardSegment } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/fields/SearchField';
 import { Fill } from '../../components/Row';
@@ -106,12 +105,12 @@ export function JobList() {
         keyExtractor={job => job.id}
         drawDistance={DRAW_DISTANCE}
         renderItem={({ item, index }) => (
-          <ListCardSegment
+          <JobRow
+            job={item}
             isFirst={index === 0}
             isLast={index === visibleJobs.length - 1}
-          >
-            <JobRow job={item} onShowActions={setActionJob} />
-          </ListCardSegment>
+            onShowActions={setActionJob}
+          />
         )}
         ListEmptyComponent={noResults}
         bottomPadding={buttonBottom + FLOATING_BUTTON_HEIGHT + spacing.lg}

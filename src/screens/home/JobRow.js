@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { StatusBadge } from '../../components/Badge';
+import { ListCardSegment } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { JobThumbnail } from '../../components/JobThumbnail';
 import { Fill, Row, WrappingFill, WrappingRow } from '../../components/Row';
@@ -29,12 +30,25 @@ function getWarning(job, priceList) {
   );
 }
 
-export const JobRow = memo(function JobListRow({ job, onShowActions }) {
+const MoreIcon = memo(function CircledMoreIcon() {
+  return (
+    <View style={styles.moreCircle}>
+      <Icon name="dots-horizontal" size={18} />
+    </View>
+  );
+});
+
+export const JobRow = memo(function JobListRow({
+  job,
+  isFirst,
+  isLast,
+  onShowActions,
+}) {
   const priceList = useSelector(selectPriceList);
   const { showJob } = useHomeNavigation();
   const warning = getWarning(job, priceList);
   return (
-    <View>
+    <ListCardSegment isFirst={isFirst} isLast={isLast}>
       <Touchable
         onPress={() => showJob(job.id)}
         onLongPress={() => onShowActions(job)}
@@ -43,7 +57,7 @@ export const JobRow = memo(function JobListRow({ job, onShowActions }) {
       >
         <JobThumbnail job={job} />
         <Fill>
-          <WrappingRow>
+          <WrappingRow style={styles.titleLine}>
             <WrappingFill>
               <Text variant="heading" color="primary" numberOfLines={2}>
                 {job.name}
@@ -74,11 +88,9 @@ export const JobRow = memo(function JobListRow({ job, onShowActions }) {
         onPress={() => onShowActions(job)}
         style={styles.moreButton}
       >
-        <View style={styles.moreCircle}>
-          <Icon name="dots-horizontal" size={18} />
-        </View>
+        <MoreIcon />
       </Touchable>
-    </View>
+    </ListCardSegment>
   );
 });
 
@@ -89,6 +101,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  titleLine: { alignItems: 'flex-start' },
   statusLine: {
     flexWrap: 'wrap',
     rowGap: 2,
