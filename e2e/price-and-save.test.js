@@ -33,7 +33,7 @@ test('a job priced by dragging sliders reopens after a reload', async ({
   await pressButton(page, /^Open day/);
 
   await expect(getControl(page, 'textbox', 'Exact quantity')).toHaveValue(
-    '1,000',
+    '1000',
   );
   await expect(getTotal(page)).toHaveText('€130.00');
 });

@@ -66,7 +66,7 @@ it('check 5: a quantity of 250000 is clamped to 100,000 with a notice', async ()
   await typeText('Exact quantity', '250000');
   await blurField('Exact quantity');
 
-  expect(getField('Exact quantity')).toHaveDisplayValue('100,000');
+  expect(getField('Exact quantity')).toHaveDisplayValue('100000');
   expect(
     screen.getByText('Quantity set to 100,000, the largest run.'),
   ).toBeOnTheScreen();

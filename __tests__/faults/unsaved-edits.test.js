@@ -40,7 +40,7 @@ describe('the stored unsaved edits of a job', () => {
     await restartFromBackground(libraries);
     await pressButton('Continue editing');
 
-    expect(getField('Exact quantity')).toHaveDisplayValue('2,000');
+    expect(getField('Exact quantity')).toHaveDisplayValue('2000');
   });
 
   it('stay with the job when its saved version is duplicated', async () => {
@@ -109,7 +109,7 @@ describe('edits that are open when a screen crashes', () => {
     await restartApp(libraries);
     await pressButton('Continue editing');
 
-    expect(getField('Exact quantity')).toHaveDisplayValue('2,000');
+    expect(getField('Exact quantity')).toHaveDisplayValue('2000');
   });
 
   it('are offered after "Try again" even when writes fail', async () => {
@@ -117,7 +117,7 @@ describe('edits that are open when a screen crashes', () => {
     await crashAndRetry();
     await pressButton('Continue editing');
 
-    expect(getField('Exact quantity')).toHaveDisplayValue('2,000');
+    expect(getField('Exact quantity')).toHaveDisplayValue('2000');
   });
 
   it('do not return once they are discarded', async () => {

@@ -47,8 +47,8 @@ describe('sliders', () => {
   });
 
   it.each([
-    ['increment', '1,500'],
-    ['decrement', '1,000'],
+    ['increment', '1500'],
+    ['decrement', '1000'],
   ])(
     '%s from an exact quantity for a screen reader',
     async (actionName, expected) => {
@@ -76,6 +76,13 @@ describe('sliders', () => {
 });
 
 describe('the quantity field', () => {
+  it('prices ten times the copies when a zero is added to its text', async () => {
+    await renderCalculator();
+    const text = getField('Exact quantity').props.value;
+    await typeText('Exact quantity', `${text}0`);
+    expect(getTotalText()).toBe('€1,210.00');
+  });
+
   it('keeps the text as typed', async () => {
     await renderCalculator();
     await typeText('Exact quantity', '2 000');

@@ -65,6 +65,19 @@ describe('quantity discounts', () => {
     expect(screen.getByText('Quantity discount')).toBeOnTheScreen();
   });
 
+  it('starts at ten times the copies when a zero is added to its quantity', async () => {
+    await renderMorePricing({ quantityDiscounts: [DISCOUNT] });
+    await pressButton(/^From 1,000 copies/);
+
+    const text = getField('From quantity').props.value;
+    await typeText('From quantity', `${text}0`);
+    await pressButton('Done');
+
+    expect((await saveAndReadRecord()).quantityDiscounts).toEqual([
+      { minQuantity: 10000, discountPct: 10 },
+    ]);
+  });
+
   it('keeps the steps in order of quantity', async () => {
     await renderMorePricing({ quantityDiscounts: [DISCOUNT] });
 

@@ -30,7 +30,7 @@ it('says when a larger quantity costs less', () => {
 it('applies the larger quantity with one tap', async () => {
   await pressButton('Use 2,000 copies');
 
-  expect(getField('Exact quantity')).toHaveDisplayValue('2,000');
+  expect(getField('Exact quantity')).toHaveDisplayValue('2000');
   expect(getTotalText()).toBe('€202.00');
   expect(screen.queryByTestId('quantity-saving-notice')).toBeNull();
 });

@@ -174,7 +174,7 @@ describe('a length', () => {
 });
 
 describe('a quantity', () => {
-  it.each(['1000', '1,000', '1.000', '1 000', '1000 copies'])(
+  it.each(['1000', '1,000', '1.000', '1 000', '1000.00', '1000 copies'])(
     'reads %j as 1000',
     text => {
       expect(parseQuantity(text)).toEqual({ value: 1000 });
@@ -189,6 +189,15 @@ describe('a quantity', () => {
     expect(parseQuantity(text)).toEqual({
       value: limit,
       notice: { code: 'quantity-clamped', limit },
+    });
+  });
+
+  it.each([
+    ['1,0000', [10000, 1]],
+    ['10,00', [1000, 10]],
+  ])('reports the misplaced separator in %j as ambiguous', (text, readings) => {
+    expect(parseQuantity(text)).toEqual({
+      error: { code: 'ambiguous', readings },
     });
   });
 

@@ -25,7 +25,7 @@ export function formatNumber(value, decimalCount) {
     : groupedDigits;
 }
 
-/** Formats a decimal field's text, ungrouped because "1,250" is ambiguous. */
+/** Formats a field's text, ungrouped because an edit can turn a group separator into a decimal mark. */
 export function formatEditableNumber(value, decimalCount) {
   return Big(value).toFixed(decimalCount).replace('.', decimalSeparator);
 }

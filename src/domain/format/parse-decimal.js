@@ -2,6 +2,8 @@ import Big from 'big.js';
 
 // "1,250" or "1.250": a thousands separator or three decimals.
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}([.,])\d{3}$/;
+// "1,00" or "1,0000": zero decimals, or "1,000" with a digit deleted or added.
+const AMBIGUOUS_INTEGER = /^[1-9]\d*([.,])0+$/;
 // Groups of three digits, or the Indian "1,00,000", with one kind of separator.
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(?=([ .,']))(?:\1\d{2})*(?:\1\d{3})+$/;
 const DECIMAL_NUMBER = /^(.*)([.,])(\d*)$/;
@@ -26,15 +28,22 @@ function parseWithDecimalMark(text) {
 
 /**
  * Reads unsigned digits with any common separators as `{ value: Big }` or
- * `{ error }`. "1,250" is an integer where `isInteger`, a decimal where the
- * comma is `decimalSeparator`, and otherwise an `ambiguous` error.
+ * `{ error }`. "1,250" is an integer where `isInteger`. Text with two readings is
+ * a decimal if its mark is `decimalSeparator`, and otherwise an `ambiguous` error.
  */
 export function parseDecimal(text, { isInteger, decimalSeparator }) {
   const integer = parseInteger(text);
+  if (integer && isInteger) {
+    return { value: integer };
+  }
   const decimal = parseWithDecimalMark(text);
-  const ambiguousMark = AMBIGUOUS_NUMBER.exec(text)?.[1];
-  if (ambiguousMark && !isInteger) {
-    const readings = [integer.toNumber(), decimal.toNumber()];
+  const ambiguousPattern = isInteger ? AMBIGUOUS_INTEGER : AMBIGUOUS_NUMBER;
+  const ambiguousMark = ambiguousPattern.exec(text)?.[1];
+  if (ambiguousMark) {
+    const readings = [
+      Number(text.replace(ambiguousMark, '')),
+      decimal.toNumber(),
+    ];
     return ambiguousMark === decimalSeparator
       ? { value: decimal }
       : { error: { code: 'ambiguous', readings } };

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Field } from '../../components/fields/Field';
 import { Slider, THUMB_SIZE } from '../../components/Slider';
 import { Caption, Text } from '../../components/Text';
-import { formatNumber } from '../../domain/format/format-number';
+import { formatEditableNumber } from '../../domain/format/format-number';
 import { parseQuantity } from '../../domain/format/parse-number';
 import {
   getQuantityStepIndex,
@@ -49,7 +49,7 @@ export function QuantityControl() {
         value={quantity}
         onChange={setQuantity}
         parse={parseQuantity}
-        format={formatNumber}
+        format={formatEditableNumber}
         inputMode="numeric"
         selectTextOnFocus
         style={styles.input}

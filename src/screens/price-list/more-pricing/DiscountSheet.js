@@ -5,7 +5,6 @@ import {
   PercentField,
 } from '../../../components/fields/NumberField';
 import { useDialog } from '../../../components/overlays/OverlayProvider';
-import { formatNumber } from '../../../domain/format/format-number';
 import { NUMBER_LIMITS } from '../../../domain/format/limits';
 import {
   insertDiscount,
@@ -56,7 +55,6 @@ export function DiscountSheet({ discount, onClose }) {
             {...bindField('minQuantity', strings.minQuantity)}
             limits={NUMBER_LIMITS.quantity}
             parse={text => parseDiscountQuantity(text, otherDiscounts)}
-            format={formatNumber}
             describeProblem={describeQuantityProblem}
           />
           <PercentField
