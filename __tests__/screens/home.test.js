@@ -14,6 +14,7 @@ function renderTwoJobs() {
   const newerJob = buildJob({
     id: 'menu',
     name: 'Café menu',
+    sizeId: 'a4',
     createdAt: '2027-01-05T09:00:00.000Z',
   });
   return renderApp({ ...data, jobs: [newerJob, ...data.jobs] });
@@ -70,6 +71,27 @@ describe('filtering', () => {
     await renderTwoJobs();
     await typeText('Search jobs', 'cafe');
     expect(getListedNames()).toEqual(['Café menu']);
+  });
+
+  it('finds a job by its size', async () => {
+    await renderTwoJobs();
+    await typeText('Search jobs', 'a4');
+    expect(getListedNames()).toEqual(['Café menu']);
+  });
+
+  it('ends when it would hide a job that was just added', async () => {
+    await renderTwoJobs();
+    await pressRadio('Checked');
+    await pressButton('New job');
+    await pressButton('Save');
+    expect(getListedNames()).toContain('A5 flyer');
+  });
+
+  it('continues when it lists a job that was just added', async () => {
+    await renderTwoJobs();
+    await typeText('Search jobs', 'harbour');
+    await runJobAction('Duplicate', 'Duplicate job');
+    expect(getListedNames()).not.toContain('Café menu');
   });
 
   it('ignores a late layout event from a row that the search removed', async () => {

@@ -3,7 +3,13 @@ import {
   normalizeSearchText,
 } from '../../../src/domain/format/search-text';
 
-const NAMES = ['Café menu', 'Sale (50%) *new*', 'Baker’s card', '春のチラシ'];
+const NAMES = [
+  'Café menu',
+  'Sale (50%) *new*',
+  'Baker’s card',
+  '春のチラシ',
+  'Łódź Straße Ørsted',
+];
 
 it.each([
   ['CAFE', ['Café menu']],
@@ -12,6 +18,7 @@ it.each([
   ['.*', []],
   ["baker's", ['Baker’s card']],
   ['チラシ', ['春のチラシ']],
+  ['lodz strasse orsted', ['Łódź Straße Ørsted']],
   ['', NAMES],
 ])('finds the names that contain %j', (query, expected) => {
   expect(filterByQuery(NAMES, query, normalizeSearchText)).toEqual(expected);

@@ -1,4 +1,14 @@
 const NON_ASCII_CHARACTER = /[^ -~]/;
+// Unicode does not decompose these letters.
+const ASCII_BY_LETTER = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+};
 
 /** Folds case, accents and typographic quotes, which people omit in a search. */
 export function normalizeSearchText(text) {
@@ -12,7 +22,8 @@ export function normalizeSearchText(text) {
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')
     .replace(/×/g, 'x')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[ßæœøłđı]/g, letter => ASCII_BY_LETTER[letter]);
 }
 
 /**

@@ -1,7 +1,6 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/fields/SearchField';
@@ -10,15 +9,14 @@ import { ListBody } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { PinnedTextScope } from '../../components/Text';
 import { JOB_STATUSES } from '../../domain/jobs/job';
-import { selectJobsNewestFirst } from '../../store/job-list-selectors';
 import { homeStrings } from '../../strings/home';
 import { STATUS_LABELS } from '../../strings/job';
 import { metrics, shadows, spacing } from '../../theme';
-import { filterJobs, prepareSearch } from './filter-jobs';
 import { HomeNotices } from './HomeNotices';
 import { JobActionSheet } from './JobActionSheet';
 import { JobRow } from './JobRow';
 import { StartButton } from './StartButton';
+import { useJobFilter } from './use-job-filter';
 
 const STATUS_FILTERS = ['all', ...JOB_STATUSES];
 const STATUS_FILTER_LABELS = { all: homeStrings.allStatuses, ...STATUS_LABELS };
@@ -55,31 +53,20 @@ const FloatingButton = memo(function FloatingStartButton({ bottom }) {
 
 export function JobList() {
   const insets = useSafeAreaInsets();
-  const jobs = useSelector(selectJobsNewestFirst);
-  const [query, setQuery] = useState('');
-  const [status, setStatus] = useState('all');
+  const { visibleJobs, ...filter } = useJobFilter();
   const [actionJob, setActionJob] = useState(null);
-  const visibleJobs = useMemo(
-    () => filterJobs(jobs, { query, status }),
-    [jobs, query, status],
-  );
   const buttonBottom = insets.bottom + spacing.lg;
-
-  function clearFilters() {
-    setQuery('');
-    setStatus('all');
-  }
 
   const header = (
     <>
       <Notices />
       <SearchField
         label={homeStrings.search}
-        value={query}
-        onChange={setQuery}
-        onFocus={() => prepareSearch(jobs)}
+        value={filter.query}
+        onChange={filter.setQuery}
+        onFocus={filter.prepareSearch}
       />
-      <StatusFilter value={status} onChange={setStatus} />
+      <StatusFilter value={filter.status} onChange={filter.setStatus} />
     </>
   );
 
@@ -92,7 +79,7 @@ export function JobList() {
       <Button
         label={homeStrings.showAllJobs}
         variant="secondary"
-        onPress={clearFilters}
+        onPress={filter.clearFilters}
       />
     </EmptyState>
   );
