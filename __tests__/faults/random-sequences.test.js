@@ -78,6 +78,15 @@ function expectConsistentState({ libraries, store }) {
   expect(findMissingFiles(candidateDesigns, filePaths)).toEqual([]);
 }
 
+function hasSameContent(job, previousJob) {
+  const isSame = field => job[field] === previousJob[field];
+  // A default name follows the size that replaces a deleted one.
+  return (
+    ['quantity', 'designId', 'backDesignId'].every(isSame) &&
+    (isSame('name') || !isSame('sizeId'))
+  );
+}
+
 /** Expects that a step removed or altered no job but the one it was aimed at. */
 function expectOtherJobsKept(previousState, state, stepName) {
   const openJobId = previousState.jobEditor.job?.id;
@@ -85,10 +94,7 @@ function expectOtherJobsKept(previousState, state, stepName) {
     state.data.jobs.some(
       job =>
         job.id === previousJob.id &&
-        (job.id === openJobId ||
-          ['name', 'quantity', 'designId', 'backDesignId'].every(
-            field => job[field] === previousJob[field],
-          )),
+        (job.id === openJobId || hasSameContent(job, previousJob)),
     );
   const lostJobs = previousState.data.jobs.filter(job => !isKept(job));
   expect(lostJobs.length).toBeLessThanOrEqual(

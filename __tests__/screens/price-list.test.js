@@ -134,6 +134,14 @@ describe('sample prices', () => {
     expect(screen.getByText('Sample prices')).toBeOnTheScreen();
   });
 
+  it('keep their mark when they are reordered', async () => {
+    await renderSample();
+    await pressButton('Reorder sizes');
+    await pressButton('Move A4 up');
+    await saveAndStartJob();
+    expect(screen.getByText('Sample prices')).toBeOnTheScreen();
+  });
+
   it('lose their mark when they are edited', async () => {
     await renderSample();
     await typeText('Setup fee per job', '12');

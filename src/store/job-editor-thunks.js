@@ -9,19 +9,13 @@ import { commitChanges } from './commit-data';
 import { selectData, selectPriceList } from './data-slice';
 import { createId, createTimestamp } from './identifiers';
 import { loadJobEditor, setWorkingJob } from './job-editor-slice';
+import { getJobName, updateDefaultName } from './job-names';
 import { showMessage } from './session-slice';
 import {
   selectBaselineJob,
   selectHasUnsavedJob,
   selectWorkingJob,
 } from './working-job-selectors';
-
-function getDefaultName(job, priceList) {
-  return jobStrings.getDefaultName(
-    findById(priceList.sizes, job.sizeId),
-    job.productType,
-  );
-}
 
 export const openNewJob = () => (dispatch, getState) => {
   const priceList = selectPriceList(getState());
@@ -56,12 +50,11 @@ export const openJob = jobId => (dispatch, getState) => {
 export const editJob = changes => (dispatch, getState) => {
   const job = selectWorkingJob(getState());
   const priceList = selectPriceList(getState());
-  // A default name such as "A5 flyer" follows the size and product type.
-  const name =
-    job.name === getDefaultName(job, priceList)
-      ? getDefaultName({ ...job, ...changes }, priceList)
-      : job.name;
-  dispatch(setWorkingJob(applyJobEdit(job, { name, ...changes })));
+  const editedJob = updateDefaultName(
+    { job, priceList },
+    { job: applyJobEdit(job, changes), priceList },
+  );
+  dispatch(setWorkingJob(editedJob));
 };
 
 /**
@@ -81,7 +74,7 @@ export const saveJob =
     }
     const job = {
       ...refreshCachedTotal(editedJob, priceList),
-      name: editedJob.name || getDefaultName(editedJob, priceList),
+      name: getJobName(editedJob, priceList),
       hasRemovedOption: false,
       updatedAt: createTimestamp(),
     };

@@ -5,6 +5,7 @@ import { PRESET_LABELS } from '../strings/presets';
 import { commitChanges } from './commit-data';
 import { selectData, selectUnsavedPriceList } from './data-slice';
 import { createId, createTimestamp } from './identifiers';
+import { updateDefaultName } from './job-names';
 import {
   selectPriceListEdit,
   selectWorkingPriceList,
@@ -17,7 +18,17 @@ export const openPriceList = () => (dispatch, getState) => {
   dispatch(setPriceListEdit(selectUnsavedPriceList(getState())));
 };
 
-/** Applies `changes` to the working price list. Any change but `currency` clears `isSample`. */
+/** Tests that `changes` only set the currency, or reorder or delete options. */
+function keepsPrices(priceList, changes) {
+  return Object.entries(changes).every(
+    ([name, value]) =>
+      name === 'currency' ||
+      (Array.isArray(value) &&
+        value.every(option => priceList[name].includes(option))),
+  );
+}
+
+/** Applies `changes` to the working price list, and clears `isSample` unless they keep its prices. */
 export const editPriceList = changes => (dispatch, getState) => {
   const priceList = selectWorkingPriceList(getState());
   const editedPriceList = { ...priceList, ...changes };
@@ -26,7 +37,7 @@ export const editPriceList = changes => (dispatch, getState) => {
       setPriceListEdit({
         priceList: {
           ...editedPriceList,
-          isSample: priceList.isSample && 'currency' in changes,
+          isSample: priceList.isSample && keepsPrices(priceList, changes),
         },
         sampleRegion: selectPriceListEdit(getState())?.sampleRegion ?? null,
       }),
@@ -47,10 +58,24 @@ export const loadSamplePrices = sampleRegion => (dispatch, getState) => {
   dispatch(setPriceListEdit({ priceList, sampleRegion }));
 };
 
+/** Returns the table `tableName` of `changes`, with default names that match its sizes. */
+function updateDefaultNames(tableName, data, changes) {
+  if (changes.priceList.sizes === data.priceList.sizes) {
+    return changes[tableName];
+  }
+  return changes[tableName].map((job, index) =>
+    updateDefaultName(
+      { job: data[tableName][index], priceList: data.priceList },
+      { job, priceList: changes.priceList },
+    ),
+  );
+}
+
 /** Stores the working price list and repairs the jobs. Returns whether it was stored. */
 export const savePriceList = () => (dispatch, getState) => {
   const workingPriceList = selectWorkingPriceList(getState());
-  const changes = addJobChanges(selectData(getState()), {
+  const data = selectData(getState());
+  const changes = addJobChanges(data, {
     settings: selectWorkingSettings(getState()),
     priceList: {
       ...workingPriceList,
@@ -59,7 +84,12 @@ export const savePriceList = () => (dispatch, getState) => {
     },
   });
   const isStored = dispatch(
-    commitChanges({ ...changes, unsavedPriceList: null }),
+    commitChanges({
+      ...changes,
+      jobs: updateDefaultNames('jobs', data, changes),
+      unsavedJobs: updateDefaultNames('unsavedJobs', data, changes),
+      unsavedPriceList: null,
+    }),
   );
   if (isStored) {
     dispatch(setPriceListEdit(null));
