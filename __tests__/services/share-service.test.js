@@ -26,6 +26,14 @@ test('the share sheet gets a PNG file URL and does not fail on cancel', async ()
   });
 });
 
+test('the URL percent-encodes the file name', async () => {
+  await share.sharePng({ ...PNG, fileName: 'café.png' });
+
+  expect(libraries.share.open.mock.lastCall[0].url).toBe(
+    'file:///caches/exports/caf%C3%A9.png',
+  );
+});
+
 test('the decoded bytes are written to the cache directory', async () => {
   await share.sharePng(PNG);
 

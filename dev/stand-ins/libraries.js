@@ -15,7 +15,7 @@ export async function createBrowserLibraries() {
   const fileEntries = await loadFileEntries();
 
   async function downloadFile({ url }) {
-    const path = url.replace('file://', '');
+    const path = decodeURI(url).replace('file://', '');
     const link = document.createElement('a');
     link.href = fileEntries.getUrl(path);
     link.download = path.split('/').at(-1);

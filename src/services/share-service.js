@@ -9,7 +9,7 @@ export function createShareService({ share }, files) {
       await files.createDirectory(outputDirectory);
       await files.writeBase64(path, base64);
       await share.open({
-        url: `file://${path}`,
+        url: `file://${encodeURI(path)}`,
         type: 'image/png',
         failOnCancel: false,
       });

@@ -1,16 +1,11 @@
+// At 4 bytes a character, within the file systems' limit of 255 bytes.
 const MAX_STEM_LENGTH = 60;
 const DEFAULT_STEM = 'Quoin';
+const WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 
-/**
- * Turns `title` into a PNG file name of ASCII letters, digits and hyphens, which
- * needs no escaping in a path, a file: URL or a mail attachment.
- */
+/** Turns `title` into a PNG file name of its letters and digits, in any script, and hyphens. */
 export function formatPngFileName(title) {
-  const stem = title
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036F'’]/g, '')
-    .replace(/[^A-Za-z0-9]+/g, '-')
-    .slice(0, MAX_STEM_LENGTH)
-    .replace(/^-|-$/g, '');
-  return `${stem || DEFAULT_STEM}.png`;
+  const words = title.replace(/['’]/g, '').match(WORD) ?? [DEFAULT_STEM];
+  const stem = Array.from(words.join('-')).slice(0, MAX_STEM_LENGTH).join('');
+  return `${stem.replace(/-$/, '')}.png`;
 }
