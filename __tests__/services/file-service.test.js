@@ -18,13 +18,13 @@ it('drops the trailing slash of the temporary directory', () => {
 });
 
 it.each([
-  ['a longer file', '\x89PNG\r\n', '\x89PNG'],
-  ['a shorter file', '\xFF\xD8', '\xFF\xD8'],
-  ['an empty file', '', ''],
-])('reads up to 4 leading bytes of %s', async (_, content, expectedText) => {
-  await files.writeBase64('/tmp/file', btoa(content));
+  [0, 'abcd'],
+  [4, 'e\xFF'],
+  [9, ''],
+])('reads up to 4 of 6 bytes from offset %i', async (offset, expectedText) => {
+  await files.writeBase64('/tmp/file', btoa('abcde\xFF'));
 
-  expect(await files.readLeadingBytes('/tmp/file', 4)).toBe(expectedText);
+  expect(await files.readBytes('/tmp/file', offset, 4)).toBe(expectedText);
 });
 
 it('lists no names for a missing directory', async () => {

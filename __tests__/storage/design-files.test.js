@@ -79,6 +79,47 @@ it.each([
   expect((await importText(text)).error.code).toBe('unreadable');
 });
 
+describe.each(['PNG', 'JPEG'])('a %s', format => {
+  const createBytes = () =>
+    createImageBytes({ widthPx: 400, heightPx: 400, format });
+
+  it('is refused when its end is missing', async () => {
+    const { error } = await importBytes(createBytes().slice(0, -100));
+
+    expect(error.code).toBe('truncated');
+  });
+
+  it.each([1, 256 * 1024 - 1, 1e6])(
+    'is accepted with %i bytes after its end',
+    async byteCount => {
+      const { fields } = await importBytes(
+        Uint8Array.from([...createBytes(), ...new Uint8Array(byteCount)]),
+      );
+
+      expect(fields.widthPx).toBe(400);
+    },
+  );
+});
+
+it('does not take the end of an embedded thumbnail for the end of a JPEG', async () => {
+  const bytes = createImageBytes({
+    widthPx: 400,
+    heightPx: 400,
+    format: 'JPEG',
+  });
+  const thumbnailSegment = [0xff, 0xe1, 0, 6, 0xff, 0xd8, 0xff, 0xd9];
+
+  const { error } = await importBytes(
+    Uint8Array.from([
+      ...bytes.slice(0, 2),
+      ...thumbnailSegment,
+      ...bytes.slice(2, -100),
+    ]),
+  );
+
+  expect(error.code).toBe('truncated');
+});
+
 it.each([
   ['heic', '\0\0\0\x18ftypheic'],
   ['avif', '\0\0\0\x1Cftypavif'],

@@ -40,13 +40,16 @@ export function createFileService({ fileSystem, getFileUrl }) {
       fileSystem.moveFile(sourcePath, targetPath),
     writeBase64: (path, base64) => fileSystem.writeFile(path, base64, 'base64'),
 
-    /** Reads up to `maxByteCount` leading bytes as Latin-1 text. */
-    async readLeadingBytes(path, maxByteCount) {
+    /** Reads up to `maxByteCount` bytes from `offset` as Latin-1 text. */
+    async readBytes(path, offset, maxByteCount) {
       // On Android a read must not run past the end of the file.
-      const byteCount = Math.min(maxByteCount, await getByteCount(path));
-      return byteCount === 0
+      const byteCount = Math.min(
+        maxByteCount,
+        (await getByteCount(path)) - offset,
+      );
+      return byteCount <= 0
         ? ''
-        : atob(await fileSystem.read(path, byteCount, 0, 'base64'));
+        : atob(await fileSystem.read(path, byteCount, offset, 'base64'));
     },
 
     /** Removes the entries of `directory` whose name matches `namePattern`. */

@@ -5,6 +5,7 @@ import {
   MAX_FILE_BYTES,
   SIGNATURE_BYTE_COUNT,
 } from '../domain/preflight/image-file';
+import { isTruncatedImage } from './truncated-images';
 
 // Each design has the directory designs/<id> under the documents directory.
 const DESIGNS_DIRECTORY = 'designs';
@@ -16,7 +17,7 @@ const EXTENSIONS_BY_FORMAT = { png: 'png', jpeg: 'jpg' };
 async function inspectImageFile({ files, images }, path) {
   try {
     const format = detectImageFormat(
-      await files.readLeadingBytes(path, SIGNATURE_BYTE_COUNT),
+      await files.readBytes(path, 0, SIGNATURE_BYTE_COUNT),
     );
     if (!EXTENSIONS_BY_FORMAT[format]) {
       return {
@@ -30,6 +31,9 @@ async function inspectImageFile({ files, images }, path) {
     const size = await images.getPixelSize(path);
     if (hasTooManyPixels(size)) {
       return { error: { code: 'too-many-pixels', size } };
+    }
+    if (await isTruncatedImage(files, path, format)) {
+      return { error: { code: 'truncated' } };
     }
     return size.widthPx > 0 && size.heightPx > 0
       ? { format, size }
@@ -59,7 +63,7 @@ function getDesignDirectory(files, designId) {
  *
  * @returns `{ fields }`, the design's pixel size and three URIs, or `{ error }`
  *   with a `code` of 'unsupported-format', 'too-many-bytes', 'too-many-pixels',
- *   'unreadable' or 'write-failed'
+ *   'truncated', 'unreadable' or 'write-failed'
  */
 export async function importDesignFile(services, { designId, sourcePath }) {
   const { files, images } = services;

@@ -45,6 +45,11 @@ export function describeImportError(error, fit) {
         message: `Quoin cannot check ${format} files. Export the design as PNG or JPEG.`,
       };
     }
+    case 'truncated':
+      return {
+        title: UNREADABLE,
+        message: 'The end of the file is missing. Download or export it again.',
+      };
     case 'permission-denied':
       return {
         title: designImportStrings.permissionTitle,
