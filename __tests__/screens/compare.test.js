@@ -177,7 +177,7 @@ describe('best offer', () => {
     await blurField('Budget');
 
     expect(
-      screen.getByText('That is not a number. Use digits.'),
+      screen.getByText('This field does not take “ish”.'),
     ).toBeOnTheScreen();
     expect(screen.queryByTestId('best-offer')).toBeNull();
   });

@@ -6,7 +6,11 @@ import {
   pressRadio,
   typeText,
 } from '../../test/actions';
-import { buildCheckedJobData, buildJobData } from '../../test/builders';
+import {
+  buildCheckedJobData,
+  buildJobData,
+  buildPriceList,
+} from '../../test/builders';
 import {
   emitAppState,
   renderPriceList,
@@ -54,6 +58,15 @@ it.each([
   await typeText('Setup fee per job', text);
   await pressButton('Save');
   expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+it('accepts the currency symbol that an amount field shows', async () => {
+  const libraries = await renderPriceList({
+    priceList: buildPriceList({ currency: 'XAF' }),
+  });
+  await typeText('Setup fee per job', '5000 FCFA');
+  await pressButton('Save');
+  expect(readStoredTable(libraries, 'priceList')[0].setupFee).toBe(5000);
 });
 
 it('says how many jobs a change of dimensions returns to draft', async () => {

@@ -6,6 +6,7 @@ import {
 const MESSAGES_BY_CODE = {
   empty: () => 'Enter a number.',
   'not-a-number': () => 'That is not a number. Use digits.',
+  'unknown-unit': ({ unit }) => `This field does not take “${unit}”.`,
   exponent: () => 'Write the number in full, without “e”.',
   'not-an-integer': () => 'Enter a whole number.',
   'too-many-decimals': ({ maxDecimals }) =>

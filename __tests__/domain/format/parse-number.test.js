@@ -38,6 +38,10 @@ describe.each(['.', ','])(
       ['US$5', 5],
       ['5 eur', 5],
       ['kr. 12,50', 12.5],
+      ['400 dollars', 400],
+      ['$0.05 each', 0.05],
+      ['12,-', 12],
+      ['CHF 12.–', 12],
       ['  7  ', 7],
       ['5.', 5],
       ['+5', 5],
@@ -63,13 +67,13 @@ describe.each(['.', ','])(
       ['.', 'not-a-number'],
       ['1.2.3', 'not-a-number'],
       ['1 5', 'not-a-number'],
-      ['5k', 'not-a-number'],
-      ['5p', 'not-a-number'],
-      ['5¢', 'not-a-number'],
-      ['5%', 'not-a-number'],
+      ['5k', 'unknown-unit'],
+      ['5p', 'unknown-unit'],
+      ['5¢', 'unknown-unit'],
+      ['5%', 'unknown-unit'],
       ['3-5', 'not-a-number'],
       ['1/2', 'not-a-number'],
-      ['0x10', 'not-a-number'],
+      ['0x10', 'unknown-unit'],
       ['Infinity', 'not-a-number'],
     ])('rejects %j as %s', (text, code) => {
       expect(parseAmount(text, separator).error.code).toBe(code);
@@ -158,12 +162,24 @@ describe('a length', () => {
     ['8.5', 'in', 215.9],
     ['8.5"', 'mm', 215.9],
     ['8.5″', 'mm', 215.9],
+    ["8.5''", 'mm', 215.9],
     ['8 1/2', 'in', 215.9],
     ['8-1/2 in', 'in', 215.9],
     ['8½', 'in', 215.9],
     ['1/2', 'in', 12.7],
   ])('reads %j in a field of %s as %d mm', (text, units, value) => {
     expect(parseSize(text, units)).toEqual({ value });
+  });
+
+  it('reads the rounded inches of a limit as that limit', () => {
+    const options = { limits: NUMBER_LIMITS.safeMm, lengthUnits: 'in' };
+    expect(parseNumber('1.969', options)).toEqual({ value: 50 });
+  });
+
+  it('names a unit that it cannot convert', () => {
+    expect(parseSize('3 ft', 'in')).toEqual({
+      error: { code: 'unknown-unit', unit: 'ft' },
+    });
   });
 
   it('applies the limits after converting to millimetres', () => {
@@ -174,12 +190,17 @@ describe('a length', () => {
 });
 
 describe('a quantity', () => {
-  it.each(['1000', '1,000', '1.000', '1 000', '1000.00', '1000 copies'])(
-    'reads %j as 1000',
-    text => {
-      expect(parseQuantity(text)).toEqual({ value: 1000 });
-    },
-  );
+  it.each([
+    '1000',
+    '1,000',
+    '1.000',
+    '1 000',
+    '1000.00',
+    '1000 copies',
+    '1000 flyers',
+  ])('reads %j as 1000', text => {
+    expect(parseQuantity(text)).toEqual({ value: 1000 });
+  });
 
   it.each([
     ['250000', 100000],

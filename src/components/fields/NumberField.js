@@ -17,10 +17,11 @@ export function NumberField({
   isOptional,
   ...props
 }) {
+  const unitLabel = props.prefix ?? props.suffix;
   const parse = text =>
     isOptional && text.trim() === ''
       ? { value: null }
-      : parseNumber(text, { limits, unitPattern, lengthUnits });
+      : parseNumber(text, { limits, unitPattern, unitLabel, lengthUnits });
   return (
     <Field
       parse={parse}

@@ -11,7 +11,7 @@ export function convertLength(lengthMm, units) {
   if (units === 'mm') {
     return Big(lengthMm).round(3).toNumber();
   }
-  const inches = Big(lengthMm / MM_PER_INCH).round(4);
+  const inches = Big(lengthMm).div(MM_PER_INCH).round(4);
   // Sixteenths of an inch, such as 0.0625, need the fourth decimal.
   const isFraction = inches.times(INCH_FRACTION_DENOMINATOR).mod(1).eq(0);
   return (isFraction ? inches : inches.round(3)).toNumber();

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { CURRENCIES } from './currencies';
 import { DEVICE_SEPARATORS } from './device-locale';
-import { MM_PER_INCH } from './format-length';
+import { convertLength, MM_PER_INCH } from './format-length';
 import { countDecimals } from './format-number';
 import { NUMBER_LIMITS } from './limits';
 import { parseDecimal } from './parse-decimal';
@@ -12,15 +12,15 @@ const CURRENCY_CODES = CURRENCIES.map(({ code }) => code).join('|');
 export const UNIT_PATTERNS = {
   // Minor units ("5p", "5¢") are rejected: ignoring one is a factor of 100.
   money: new RegExp(
-    `^([a-z]{0,3}[$£¥]|[\u20A0-\u20C0฿円元]|kr|zł|kč|ft|fr|rs|r|lei|${CURRENCY_CODES})$`,
+    `^([a-z]{0,3}[$£¥]|[\u20A0-\u20C0฿円元]|kr|zł|kč|ft|fr|rs|r|lei|(dollar|euro|pound)s?|each|${CURRENCY_CODES})$`,
     'i',
   ),
   percent: /^%$/,
   multiplier: /^[x×]$/i,
-  length: /^(mm|cm|in\.?|inch|inches|"|”|′′)$/i,
+  length: /^(mm|cm|in\.?|inch|inches|"|”|′′|'')$/i,
   weight: /^(g|gsm|g\/m2)$/i,
   days: /^((business|working) )?days?$/i,
-  copies: /^(copy|copies|pcs)$/i,
+  copies: /^(copy|copies|pcs|(flyer|brochure|poster)s?)$/i,
   pages: /^(pp|pages)$/i,
   resolution: /^[dp]pi$/i,
 };
@@ -31,7 +31,7 @@ const NUMBER_WITH_UNIT =
   /^([+-]?) ?([^\d\s.,+-]*) ?([+-]?)([\d.,](?:[\d.,' /-]*[\d.,])?) ?(.*)$/;
 const FRACTION = /^(?:(\d+)[ -])?(\d+)\/([1-9]\d*)$/;
 
-/** Maps full-width and Arabic digits, fractions, spaces and dashes to ASCII. */
+/** Maps full-width and Arabic digits, fractions, spaces and dashes to ASCII, and "12,-" to "12". */
 function normalizeNumberText(text) {
   return text
     .replace(/(\d)([¼-¾⅐-⅞])/, '$1 $2')
@@ -40,6 +40,7 @@ function normalizeNumberText(text) {
     .replace(/٫/g, '.')
     .replace(/[٬’]/g, "'")
     .replace(/[−–]/g, '-')
+    .replace(/(\d)[.,]-+(?![\d-])/, '$1')
     .replace(/⁄/g, '/')
     .replace(/[\u200B-\u200F\u202A-\u202E]/g, '')
     .replace(/\b(kr|fr|rs)\./i, '$1 ')
@@ -57,7 +58,7 @@ function parseFraction(text) {
 }
 
 /** Splits `text` into `{ value: Big, unit }`, or returns `{ error }`. */
-function parseSignedValue(text, { unitPattern, ...decimalOptions }) {
+function parseSignedValue(text, { unitPattern, unitLabel, ...decimalOptions }) {
   const normalizedText = normalizeNumberText(text);
   if (normalizedText === '') {
     return { error: { code: 'empty' } };
@@ -67,8 +68,7 @@ function parseSignedValue(text, { unitPattern, ...decimalOptions }) {
   }
   const [, leadingSign, prefix, sign, digits, suffix] =
     NUMBER_WITH_UNIT.exec(normalizedText) ?? [];
-  const unitTexts = [prefix, suffix].filter(Boolean);
-  if (!digits || !unitTexts.every(unit => unitPattern?.test(unit))) {
+  if (!digits) {
     return { error: { code: 'not-a-number' } };
   }
   const { value, error } =
@@ -76,6 +76,15 @@ function parseSignedValue(text, { unitPattern, ...decimalOptions }) {
     parseDecimal(digits, decimalOptions);
   if (error) {
     return { error };
+  }
+  const unitTexts = [prefix, suffix].filter(Boolean);
+  const unknownUnit = unitTexts.find(
+    unit =>
+      !unitPattern?.test(unit) &&
+      unit.toLowerCase() !== unitLabel?.toLowerCase(),
+  );
+  if (unknownUnit) {
+    return { error: { code: 'unknown-unit', unit: unknownUnit } };
   }
   const isNegative = (leadingSign + sign).includes('-') && !value.eq(0);
   return { value: isNegative ? value.neg() : value, unit: unitTexts[0] };
@@ -93,6 +102,14 @@ function getLimitError(value, { min, max, maxDecimals }) {
   return value.gt(max) ? { code: 'above-maximum', limit: max } : null;
 }
 
+/** Tests that `lengthMm` is shown as `limitMm` is in `units`, as 50.01 and 50 mm are both 1.969 in. */
+function isRoundedLimit(lengthMm, limitMm, units) {
+  return (
+    limitMm !== undefined &&
+    convertLength(lengthMm, units) === convertLength(limitMm, units)
+  );
+}
+
 /**
  * Parses the text of any numeric field.
  *
@@ -100,6 +117,7 @@ function getLimitError(value, { min, max, maxDecimals }) {
  * @param {object} options
  * @param {object} options.limits `{ min, max, maxDecimals }`, as in NUMBER_LIMITS
  * @param {RegExp} [options.unitPattern] an entry of UNIT_PATTERNS
+ * @param {string} [options.unitLabel] the unit that the field shows, also accepted
  * @param {string} [options.lengthUnits] 'mm' or 'in': the unit of a length
  *   typed without one. The value and the limits are then millimetres.
  * @param {string} [options.decimalSeparator] defaults to the device's
@@ -111,12 +129,14 @@ export function parseNumber(
     limits,
     lengthUnits,
     unitPattern = lengthUnits && UNIT_PATTERNS.length,
+    unitLabel,
     decimalSeparator = DEVICE_SEPARATORS.decimalSeparator,
   },
 ) {
   const isInteger = limits.maxDecimals === 0;
   const parsed = parseSignedValue(text, {
     unitPattern,
+    unitLabel,
     isInteger,
     decimalSeparator,
   });
@@ -128,6 +148,9 @@ export function parseNumber(
     ? parsed.value.times(MM_PER_UNIT[lengthUnit] ?? MM_PER_INCH)
     : parsed.value;
   const error = getLimitError(value, limits);
+  if (lengthUnits && isRoundedLimit(value, error?.limit, lengthUnits)) {
+    return { value: error.limit };
+  }
   return error ? { error } : { value: value.toNumber() };
 }
 
