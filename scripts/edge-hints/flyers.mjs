@@ -18,7 +18,7 @@ const {
   'src/storage/design-files.js',
 ]);
 
-export const TRIM_SIZES = {
+const TRIM_SIZES = {
   'Business card': { widthMm: 85, heightMm: 55 },
   A6: { widthMm: 105, heightMm: 148 },
   DL: { widthMm: 210, heightMm: 99 },

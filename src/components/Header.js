@@ -21,7 +21,6 @@ export function Header({ title, onBack, actions = [] }) {
             color="onPrimary"
             label={commonStrings.back}
             onPress={onBack}
-            testID="back-button"
           />
         )}
       </View>

@@ -10,5 +10,5 @@ export const materialTheme = {
   },
   // Material's Snackbar uses the medium shape and the body2 type.
   shapes: { ...defaultTheme.shapes, medium: { borderRadius: radii.field } },
-  typography: { ...typography, body2: typography.body },
+  typography: { ...defaultTheme.typography, body2: typography.body },
 };

@@ -50,7 +50,7 @@ const LineLabel = memo(function BreakdownLineLabel({ lineKey }) {
 
 const Line = memo(function BreakdownLine({ lineKey, amountText }) {
   return (
-    <Row accessible style={styles.line} testID="breakdown-line">
+    <Row accessible style={styles.line}>
       <LineLabel lineKey={lineKey} />
       <Text style={styles.amount}>{amountText}</Text>
     </Row>

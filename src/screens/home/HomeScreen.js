@@ -21,7 +21,6 @@ export function HomeScreen({ navigation }) {
       icon: 'cog-outline',
       label: homeStrings.settings,
       onPress: () => navigation.navigate('Settings'),
-      testID: 'settings-button',
     },
   ];
   return (

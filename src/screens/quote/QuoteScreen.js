@@ -6,13 +6,10 @@ import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useDocumentShare } from '../../components/hooks/use-document-share';
-import { Notice } from '../../components/Notice';
 import { PriceChangeNotice } from '../../components/PriceChangeNotice';
+import { RemovedOptionNotice } from '../../components/RemovedOptionNotice';
 import { Screen } from '../../components/Screen';
-import {
-  selectPrice,
-  selectWorkingJob,
-} from '../../store/working-job-selectors';
+import { selectPrice } from '../../store/working-job-selectors';
 import { jobStrings } from '../../strings/job';
 import { quoteStrings } from '../../strings/quote';
 import { QuoteLayout } from './QuoteLayout';
@@ -24,16 +21,9 @@ import { useQuote } from './use-quote';
 const DEFAULT_EXTRAS = { hasBreakdown: false, hasOtherQuantities: false };
 
 function QuoteNotices() {
-  const { hasRemovedOption } = useSelector(selectWorkingJob);
   return (
     <>
-      {hasRemovedOption && (
-        <Notice
-          tone="warn"
-          title={jobStrings.optionRemoved}
-          message={quoteStrings.optionRemovedMessage}
-        />
-      )}
+      <RemovedOptionNotice message={quoteStrings.optionRemovedMessage} />
       <PriceChangeNotice />
     </>
   );
