@@ -1,4 +1,4 @@
-const { EXTREME_JOB, FLYER, UNPRICED_JOB } = require('./jobs');
+const { EXTREME_JOB, FLYER, FULL_LIST_JOB, UNPRICED_JOB } = require('./jobs');
 const {
   enableFault,
   launchDemo,
@@ -28,6 +28,7 @@ module.exports = [
   },
   { name: 'calculator', isFullLength: true, steps: FLYER },
   { name: 'calculator-extreme', isFullLength: true, steps: EXTREME_JOB },
+  { name: 'calculator-full', isFullLength: true, steps: FULL_LIST_JOB },
   {
     name: 'calculator-option-removed',
     steps: [launchExtreme(), pressButton(/^Open studio/)],
@@ -40,6 +41,23 @@ module.exports = [
   {
     name: 'calculator-papers-extreme',
     steps: [...EXTREME_JOB, pressButton(/^Paper:/)],
+  },
+  {
+    name: 'calculator-papers-full',
+    steps: [...FULL_LIST_JOB, pressButton(/^Paper:/)],
+  },
+  {
+    name: 'calculator-papers-no-matches',
+    steps: [
+      ...FULL_LIST_JOB,
+      pressButton(/^Paper:/),
+      typeText('Search', 'vellum'),
+    ],
+  },
+  { name: 'calculator-colors', steps: [...FLYER, pressButton(/^Colour:/)] },
+  {
+    name: 'calculator-finishes-full',
+    steps: [...FULL_LIST_JOB, pressButton('Show all 200 finishes')],
   },
   {
     name: 'calculator-quantity-clamped',

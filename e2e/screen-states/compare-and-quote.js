@@ -1,4 +1,4 @@
-const { EXTREME_JOB, FLYER, UNPRICED_JOB } = require('./jobs');
+const { EXTREME_JOB, FLYER, FULL_LIST_JOB, UNPRICED_JOB } = require('./jobs');
 const {
   launchEmpty,
   pressButton,
@@ -43,6 +43,14 @@ module.exports = [
   {
     name: 'compare-papers-extreme',
     steps: [...EXTREME_JOB, COMPARE, pressRadio('Paper')],
+  },
+  {
+    name: 'compare-papers-full',
+    steps: [...FULL_LIST_JOB, COMPARE, pressRadio('Paper')],
+  },
+  {
+    name: 'compare-speeds-full',
+    steps: [...FULL_LIST_JOB, COMPARE, ...DEADLINE, pressRadio('Speed')],
   },
   { name: 'compare-no-price', steps: [...UNPRICED_JOB, COMPARE] },
   { name: 'quote', isFullLength: true, steps: [...FLYER, QUOTE] },

@@ -15,6 +15,24 @@ const failStorageReads = () => page =>
     };
   });
 
+/** Relaunches with the preview's getFileUrl failing, so a thumbnail throws in render. */
+const crashOnRelaunch = () => async page => {
+  await page.addInitScript(() => {
+    const error = new Error('Failed to create a file URL');
+    URL.createObjectURL = () => {
+      throw error;
+    };
+    // React logs the error that a boundary catches, which would fail the test.
+    const logError = console.error;
+    console.error = (...values) => {
+      if (!values.includes(error)) {
+        logError(...values);
+      }
+    };
+  });
+  await page.reload();
+};
+
 const JOB_ACTIONS = pressButton(/^More actions for Harbour Nights/);
 
 module.exports = [
@@ -56,4 +74,8 @@ module.exports = [
     steps: [launchDemo(() => ({ formatVersion: 99 }))],
   },
   { name: 'failure-storage', steps: [failStorageReads(), launchEmpty()] },
+  {
+    name: 'failure-crash',
+    steps: [launchDemo(), crashOnRelaunch(), showText('Something went wrong')],
+  },
 ];

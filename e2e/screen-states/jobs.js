@@ -1,4 +1,10 @@
-const { launchDemo, launchExtreme, pressButton, typeText } = require('./steps');
+const {
+  launchDemo,
+  launchExtreme,
+  launchFull,
+  pressButton,
+  typeText,
+} = require('./steps');
 
 const BOOKLET = [launchDemo(), pressButton(/^Annual report/)];
 
@@ -17,4 +23,5 @@ module.exports = {
     pressButton('Back'),
   ],
   EXTREME_JOB: [launchExtreme(), pressButton(/^Spring menu/)],
+  FULL_LIST_JOB: [launchFull(), pressButton(/^Harbour Nights/)],
 };

@@ -2,6 +2,7 @@ const {
   launchDemo,
   launchEmpty,
   launchExtreme,
+  launchFull,
   pressButton,
   typeText,
 } = require('./steps');
@@ -9,6 +10,7 @@ const {
 const NEW_LIST = [launchEmpty(), pressButton('Create price list')];
 const LIST = [launchDemo(), pressButton('Price list')];
 const EXTREME_LIST = [launchExtreme(), pressButton('Price list')];
+const FULL_LIST = [launchFull(), pressButton('Price list')];
 
 /** Returns the steps that scroll to a group with its chip and open a row of it. */
 const openRow = (chipName, rowName) => [
@@ -22,6 +24,15 @@ module.exports = [
   { name: 'price-list-sample', steps: [...NEW_LIST, pressButton('US')] },
   { name: 'price-list', isFullLength: true, steps: LIST },
   { name: 'price-list-extreme', isFullLength: true, steps: EXTREME_LIST },
+  { name: 'price-list-full', steps: FULL_LIST },
+  {
+    name: 'price-list-finishes-full',
+    steps: [...FULL_LIST, pressButton(/^Finishes/)],
+  },
+  {
+    name: 'price-list-group-full',
+    steps: [...FULL_LIST, pressButton('Add size')],
+  },
   {
     name: 'price-list-reorder',
     steps: [...LIST, pressButton('Reorder sizes')],

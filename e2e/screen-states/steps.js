@@ -2,6 +2,7 @@ const actions = require('../support/actions');
 const { chooseFile, createPng } = require('../support/design-files');
 const { parseTables, serializeTables } = require('../support/stored-tables');
 const { createExtremeTables } = require('./extreme-tables');
+const { createFullTables } = require('./full-tables');
 
 // Each export returns a step: an async function of a Playwright page.
 
@@ -39,6 +40,7 @@ const launchDemo = getChanges => async page => {
 };
 
 const launchExtreme = () => launchDemo(createExtremeTables);
+const launchFull = () => launchDemo(createFullTables);
 
 const pressControl = (role, name) => page =>
   actions.getControl(page, role, name).click();
@@ -57,6 +59,7 @@ module.exports = {
   launchDemo,
   launchEmpty,
   launchExtreme,
+  launchFull,
   pressButton: defineStep(actions.pressButton),
   pressControl,
   pressRadio: defineStep(actions.pressRadio),

@@ -2,6 +2,7 @@ const {
   BOOKLET,
   EXTREME_JOB,
   FLYER,
+  FULL_LIST_JOB,
   KRAFT_CARD,
   NEW_JOB,
   TRI_FOLD,
@@ -19,6 +20,11 @@ module.exports = [
     name: 'material-extreme',
     isFullLength: true,
     steps: [...EXTREME_JOB, MATERIAL],
+  },
+  {
+    name: 'material-full',
+    isFullLength: true,
+    steps: [...FULL_LIST_JOB, MATERIAL],
   },
   {
     name: 'material-close-up',
@@ -50,6 +56,7 @@ module.exports = [
     steps: [...BOOKLET, FOLD, typeText('Page count', '10')],
   },
   { name: 'turnaround', isFullLength: true, steps: [...FLYER, TURNAROUND] },
+  { name: 'turnaround-full', steps: [...FULL_LIST_JOB, TURNAROUND] },
   {
     name: 'turnaround-extreme',
     isFullLength: true,
