@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { Icon } from '../Icon';
-import { Fill } from '../Row';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { FieldFrame, fieldStyles } from './FieldFrame';
@@ -16,9 +15,7 @@ export function SelectField({ label, value, onPress, testID }) {
         style={[fieldStyles.box, styles.box]}
         testID={testID}
       >
-        <Fill>
-          <Text numberOfLines={1}>{value}</Text>
-        </Fill>
+        <Text style={styles.value}>{value}</Text>
         <Icon name="chevron-down" size={20} color="text" />
       </Touchable>
     </FieldFrame>
@@ -26,5 +23,6 @@ export function SelectField({ label, value, onPress, testID }) {
 }
 
 const styles = StyleSheet.create({
-  box: { gap: 0, paddingRight: spacing.xs },
+  box: { justifyContent: 'space-between', gap: 0, paddingRight: spacing.xs },
+  value: { flexShrink: 1, paddingVertical: spacing.xs },
 });

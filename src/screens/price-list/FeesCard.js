@@ -1,11 +1,12 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
-import { FieldRow } from '../../components/fields/FieldFrame';
 import { MoneyField } from '../../components/fields/NumberField';
 import { SelectField } from '../../components/fields/SelectField';
 import { ChoiceRow } from '../../components/ListRow';
 import { ListSheet } from '../../components/overlays/ListSheet';
+import { Row, WrappingFill } from '../../components/Row';
 import { CURRENCIES, getCurrency } from '../../domain/format/currencies';
 import { selectWorkingPriceList } from '../../store/price-list-editor-slice';
 import { editPriceList } from '../../store/price-list-thunks';
@@ -13,6 +14,7 @@ import { joinDetails } from '../../strings/common';
 import { priceListStrings } from '../../strings/price-list';
 
 const COMMON_CURRENCY_CODES = ['EUR', 'USD', 'GBP'];
+const MIN_FEE_WIDTH = 116;
 
 function CurrencySheet({ selectedCode, onSelect, onClose }) {
   const leadingCurrencies = [selectedCode, ...COMMON_CURRENCY_CODES].map(
@@ -52,19 +54,23 @@ export function FeesCard() {
 
   return (
     <Card>
-      <FieldRow>
-        <SelectField
-          label={priceListStrings.currency}
-          value={joinDetails(currency, getCurrency(currency).name)}
-          onPress={() => setSheetOpen(true)}
-        />
-        <MoneyField
-          label={priceListStrings.setupFee}
-          currency={currency}
-          value={setupFee}
-          onChange={value => dispatch(editPriceList({ setupFee: value }))}
-        />
-      </FieldRow>
+      <Row style={styles.fields}>
+        <View style={styles.currency}>
+          <SelectField
+            label={priceListStrings.currency}
+            value={joinDetails(currency, getCurrency(currency).name)}
+            onPress={() => setSheetOpen(true)}
+          />
+        </View>
+        <WrappingFill minWidth={MIN_FEE_WIDTH}>
+          <MoneyField
+            label={priceListStrings.setupFee}
+            currency={currency}
+            value={setupFee}
+            onChange={value => dispatch(editPriceList({ setupFee: value }))}
+          />
+        </WrappingFill>
+      </Row>
       {isSheetOpen && (
         <CurrencySheet
           selectedCode={currency}
@@ -75,3 +81,9 @@ export function FeesCard() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { flexWrap: 'wrap', alignItems: 'flex-start' },
+  // As wide as the currency's name, so that a long one moves the fee below it.
+  currency: { flexGrow: 1, maxWidth: '100%' },
+});
