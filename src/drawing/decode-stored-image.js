@@ -3,9 +3,10 @@ import { Skia } from '@shopify/react-native-skia';
 /** Resolves to the SkImage at the relative `uri`, or null if it is missing or damaged. */
 export async function decodeStoredImage(imageService, uri) {
   try {
-    return Skia.Image.MakeImageFromEncoded(
-      await imageService.loadEncodedData(uri),
-    );
+    const data = await imageService.loadEncodedData(uri);
+    const image = Skia.Image.MakeImageFromEncoded(data);
+    data.dispose();
+    return image;
   } catch {
     return null;
   }

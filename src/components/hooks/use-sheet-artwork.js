@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { getTrimCrop } from '../../domain/preflight/proof-geometry';
 import { createSampleArtwork } from '../../drawing/artwork/sample-artwork';
+import { useImageDisposal } from '../../drawing/use-image-disposal';
 import { selectSettings } from '../../store/data-slice';
 import {
   selectBackDesign,
@@ -35,6 +36,7 @@ export function useSheetArtwork() {
     () => (isSample ? createSampleArtwork(trimSize) : null),
     [isSample, trimSize],
   );
+  useImageDisposal(sampleArtwork?.image);
   return {
     front: sampleArtwork ?? front.artwork,
     back: back.artwork,

@@ -1,5 +1,6 @@
 import { ClipOp, Skia } from '@shopify/react-native-skia';
 import { createPaint, createStrokePaint } from '../create-paint';
+import { drawSvgPath } from '../draw-svg-path';
 import { renderSheetImage } from './render-sheet-image';
 
 const LONG_SIDE_PX = 1536;
@@ -63,10 +64,6 @@ const LETTERING = {
   textLines: 'M0 98h168v5H0zM0 112h112v5H0z',
 };
 
-function drawShape(canvas, svgPath, paint) {
-  canvas.drawPath(Skia.Path.MakeFromSVGString(svgPath), paint);
-}
-
 /** Puts the title on top, or on the right, where a folded sheet has its cover. */
 function getLayout({ widthMm, heightMm }) {
   const shortSide = Math.min(widthMm, heightMm);
@@ -94,9 +91,9 @@ function getLayout({ widthMm, heightMm }) {
 function drawTile(canvas, [backgroundColor, shapeColor, shape, rotation]) {
   // An anti-aliased clip would leave a pale seam between tiles.
   canvas.clipRect(Skia.XYWHRect(0, 0, 1, 1), ClipOp.Intersect, false);
-  canvas.drawPaint(createPaint(backgroundColor));
+  canvas.drawColor(Skia.Color(backgroundColor));
   canvas.rotate(rotation, 0.5, 0.5);
-  drawShape(canvas, shape, createPaint(shapeColor));
+  drawSvgPath(canvas, shape, createPaint(shapeColor));
 }
 
 function drawGrid(canvas, { tileSize, rowCount, columnCount }, heightMm) {
@@ -118,9 +115,9 @@ function drawTitle(canvas, { x, width, height }) {
   canvas.scale(scale, scale);
   canvas.translate(-LETTERING.width / 2, -LETTERING.height / 2);
   const stroke = createStrokePaint(NAVY, LETTERING.strokeWidth);
-  drawShape(canvas, LETTERING.word, stroke);
-  drawShape(canvas, LETTERING.fullStop, createPaint(CORAL));
-  drawShape(canvas, LETTERING.textLines, createPaint(TEAL));
+  drawSvgPath(canvas, LETTERING.word, stroke);
+  drawSvgPath(canvas, LETTERING.fullStop, createPaint(CORAL));
+  drawSvgPath(canvas, LETTERING.textLines, createPaint(TEAL));
 }
 
 /** Returns `{ image, crop }` of the built-in artwork, laid out for `trimSize`. */

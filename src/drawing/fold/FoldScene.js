@@ -1,9 +1,20 @@
 import { useEffect, useMemo } from 'react';
-import { createPicture, Picture } from '@shopify/react-native-skia';
+import { Picture, Skia } from '@shopify/react-native-skia';
 import { useDerivedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import { createMaterial, disposeMaterial } from './create-material';
 import { drawPiece } from './draw-piece';
+import { usePictureDisposal } from './use-picture-disposal';
+
+/** Returns the SkPicture of a frame. Skia's createPicture does not dispose of its recorder. */
+function recordPiece(scene) {
+  'worklet';
+  const recorder = Skia.PictureRecorder();
+  drawPiece(recorder.beginRecording(), scene);
+  const picture = recorder.finishRecordingAsPicture();
+  recorder.dispose();
+  return picture;
+}
 
 /**
  * Redraws the piece on the UI thread. `material` holds createMaterial's options.
@@ -27,10 +38,9 @@ export function FoldScene({
       yaw: yaw.get(),
       pitch: pitch.get(),
     };
-    return createPicture(canvas =>
-      drawPiece(canvas, { model, material: texturedMaterial, pose, viewport }),
-    );
+    return recordPiece({ model, material: texturedMaterial, pose, viewport });
   });
+  usePictureDisposal(picture);
 
   // This follows useDerivedValue, so the UI thread stops drawing with the
   // textures before it disposes of them.

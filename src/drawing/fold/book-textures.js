@@ -41,6 +41,7 @@ function drawStaples(canvas, { height }, spineX) {
       canvas.drawRRect(Skia.RRectXY(wire, width / 2, width / 2), paint);
     }
   }
+  paint.dispose();
 }
 
 function drawScore(canvas, rect) {

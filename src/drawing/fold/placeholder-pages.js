@@ -1,6 +1,7 @@
-import { ClipOp, Skia } from '@shopify/react-native-skia';
+import { ClipOp } from '@shopify/react-native-skia';
 import { createPaint } from '../create-paint';
 import { fillRect } from '../document/blocks';
+import { drawSvgPath } from '../draw-svg-path';
 
 // Pages are laid out in units of which the shorter side has this many.
 const SHORT_SIDE = 200;
@@ -36,18 +37,18 @@ function drawInPageUnits(canvas, rect, draw) {
 
 function drawIllustration(canvas, rect, [skyColor, sunColor, ...hillColors]) {
   const { x, y, width, height } = rect;
-  const paint = createPaint(sunColor);
   canvas.save();
   canvas.clipRect(rect, ClipOp.Intersect, false);
   fillRect(canvas, rect, skyColor);
   const radius = 0.24 * Math.min(width, height);
-  canvas.drawCircle(x + 0.66 * width, y + 0.42 * height, radius, paint);
+  const sunPaint = createPaint(sunColor);
+  canvas.drawCircle(x + 0.66 * width, y + 0.42 * height, radius, sunPaint);
+  sunPaint.dispose();
   canvas.translate(x, y);
   canvas.scale(width, height);
-  HILL_PATHS.forEach((svgPath, index) => {
-    paint.setColor(Skia.Color(hillColors[index]));
-    canvas.drawPath(Skia.Path.MakeFromSVGString(svgPath), paint);
-  });
+  HILL_PATHS.forEach((svgPath, index) =>
+    drawSvgPath(canvas, svgPath, createPaint(hillColors[index])),
+  );
   canvas.restore();
 }
 

@@ -13,6 +13,7 @@ import { GUIDE_LABELS } from '../../strings/fit-checker';
 import { colors, spacing } from '../../theme';
 import { createStrokePaint } from '../create-paint';
 import { drawLayout, fillRect } from '../document/blocks';
+import { drawSvgPath } from '../draw-svg-path';
 import { BLEED_AREA_COLOR, getCasingStyle, GUIDE_STYLES } from './guide-styles';
 
 const MAX_SHEET_HEIGHT = 280;
@@ -20,14 +21,13 @@ const LEGEND_ITEM_WIDTH = 68;
 const LEGEND_LINE_WIDTH = 16;
 
 function strokePath(canvas, pathData, { color, width, dashes }) {
-  const path = Skia.Path.MakeFromSVGString(pathData);
   const paint = createStrokePaint(color, width);
   if (dashes) {
-    paint.setPathEffect(Skia.PathEffect.MakeDash(dashes));
+    const dashEffect = Skia.PathEffect.MakeDash(dashes);
+    paint.setPathEffect(dashEffect);
+    dashEffect.dispose();
   }
-  canvas.drawPath(path, paint);
-  paint.dispose();
-  path.dispose();
+  drawSvgPath(canvas, pathData, paint);
 }
 
 /** Draws the paper, the design and the tint of the bleed area, in millimetres. */
