@@ -36,8 +36,13 @@ export function buildPriceList(overrides) {
       },
     ],
     colorModes: [
-      { id: 'one-side', label: 'Full colour', multiplier: 1.5, sides: 1 },
-      { id: 'two-sides', label: 'Two-sided', multiplier: 2, sides: 2 },
+      buildColorMode(),
+      buildColorMode({
+        id: 'two-sides',
+        label: 'Two-sided',
+        multiplier: 2,
+        sides: 2,
+      }),
     ],
     finishes: [
       buildFinish({
@@ -71,6 +76,17 @@ export function buildPriceList(overrides) {
       { id: 'standard', label: 'Standard', businessDays: 5, surchargePct: 0 },
       { id: 'express', label: 'Express', businessDays: 2, surchargePct: 50 },
     ],
+    ...overrides,
+  };
+}
+
+export function buildColorMode(overrides) {
+  return {
+    id: 'one-side',
+    label: 'Full colour',
+    multiplier: 1.5,
+    sides: 1,
+    isBlackOnly: false,
     ...overrides,
   };
 }

@@ -9,10 +9,12 @@ import {
   loadSamplePrices,
   savePriceList,
 } from '../../src/store/price-list-thunks';
+import optionalFieldTables from '../../test/cases/stored-data-v1-optional-fields.json';
 import storedValues from '../../test/cases/stored-data-v1.json';
 import { createFakeLibraries } from '../../test/fakes/libraries';
 import { importImage, skipResizing } from '../../test/faults/import-image';
 import {
+  createFixtureLibraries,
   readStorage,
   startFixtureSession,
   startSession,
@@ -51,9 +53,36 @@ describe(`stored data of format version ${formatVersion}`, () => {
       jobs.map(job => calculatePrice(job, priceList).total.toFixed(2)),
     ).toEqual(['130.00', '456.00', '62.80']);
   });
+
+  it('opens its colour modes as full colour', async () => {
+    const { store } = await startFixtureSession();
+    const { colorModes } = store.getState().data.priceList;
+
+    expect(colorModes.map(mode => mode.isBlackOnly)).toEqual([false, false]);
+  });
+
+  it('opens the colour modes of its unsaved price list as full colour', async () => {
+    const { store } = await startFixtureSession();
+    const { colorModes } = store.getState().data.unsavedPriceList.priceList;
+
+    expect(colorModes.map(mode => mode.isBlackOnly)).toEqual([false, false]);
+  });
+
+  it('opens with its optional fields', async () => {
+    const libraries = createFixtureLibraries();
+    for (const [tableName, records] of Object.entries(optionalFieldTables)) {
+      libraries.mmkv.set(tableName, JSON.stringify(records));
+    }
+
+    const { store } = await startSession(libraries);
+
+    expect(convertDataToTables(store.getState().data)).toMatchObject(
+      optionalFieldTables,
+    );
+  });
 });
 
-it('the newest fixture has every table and field that the app writes', async () => {
+it('the fixtures have every table and field that the app writes', async () => {
   const session = await startSession(skipResizing(createFakeLibraries()));
   await session.runAction(loadSamplePrices('metric'));
   await session.runAction(savePriceList());
@@ -64,7 +93,7 @@ it('the newest fixture has every table and field that the app writes', async () 
   await session.runAction(editPriceList({ setupFee: 5 }));
   await session.runAction(storeUnsavedEdits());
 
-  expect(listFieldsByTable(storedTables)).toEqual(
-    listFieldsByTable(readStorage(session.libraries).tables),
-  );
+  expect(
+    listFieldsByTable({ ...storedTables, ...optionalFieldTables }),
+  ).toEqual(listFieldsByTable(readStorage(session.libraries).tables));
 });

@@ -2,7 +2,12 @@ import fc from 'fast-check';
 import { createServices } from '../../src/services/create-services';
 import { readData } from '../../src/storage/read-data';
 import { RECORD_VALIDATORS } from '../../src/storage/record-validators';
-import { buildCheckedJobData, buildJob } from '../../test/builders';
+import {
+  buildCheckedJobData,
+  buildColorMode,
+  buildJob,
+  buildPriceList,
+} from '../../test/builders';
 import { createLibrariesWithData } from '../../test/stored-data';
 
 function createStoreWithData(data) {
@@ -53,6 +58,19 @@ it.each([
     jobs: [buildJob({ id: 'invalid', ...fields }), buildJob()],
   });
   expect(readData(keyValueStore).data.jobs).toEqual([buildJob()]);
+});
+
+it('loses only the colour mode whose isBlackOnly is not a boolean', () => {
+  const colorModes = [
+    buildColorMode({ id: 'invalid', isBlackOnly: 'false' }),
+    buildColorMode(),
+  ];
+  const keyValueStore = createStoreWithData({
+    priceList: buildPriceList({ colorModes }),
+  });
+  expect(readData(keyValueStore).data.priceList.colorModes).toEqual([
+    buildColorMode(),
+  ]);
 });
 
 it('keeps one recovery copy of the same text across launches', () => {

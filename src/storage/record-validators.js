@@ -57,7 +57,8 @@ const OPTION_VALIDATORS = {
   colorModes: colorMode =>
     hasIdAndLabel(colorMode) &&
     isWithin(colorMode.multiplier, NUMBER_LIMITS.multiplier) &&
-    [1, 2].includes(colorMode.sides),
+    [1, 2].includes(colorMode.sides) &&
+    [undefined, false, true].includes(colorMode.isBlackOnly),
   finishes: finish =>
     hasIdAndLabel(finish) &&
     FINISH_KINDS.includes(finish.kind) &&

@@ -30,20 +30,33 @@ export function parseArray(rawText) {
   }
 }
 
+/** Version 1.0 of the app stored colour modes without `isBlackOnly`. */
+function addOptionalFields(priceList) {
+  const colorModes = priceList.colorModes.map(colorMode => ({
+    ...colorMode,
+    isBlackOnly: colorMode.isBlackOnly ?? false,
+  }));
+  return { ...priceList, colorModes };
+}
+
 /** Builds the data from `tables`, which omits the tables that have no key. */
 export function convertTablesToData(tables) {
   const priceList = { ...EMPTY_PRICE_LIST, ...tables.priceList?.[0] };
   for (const group of OPTION_GROUPS) {
     priceList[group] = tables[group] ?? EMPTY_PRICE_LIST[group];
   }
+  const priceListEdit = tables.unsavedPriceList?.[0] ?? null;
   return {
-    priceList,
+    priceList: addOptionalFields(priceList),
     settings: tables.settings?.[0] ?? DEFAULT_SETTINGS,
     designs: tables.designs ?? [],
     reports: tables.reports ?? [],
     jobs: tables.jobs ?? [],
     unsavedJobs: tables.unsavedJobs ?? [],
-    unsavedPriceList: tables.unsavedPriceList?.[0] ?? null,
+    unsavedPriceList: priceListEdit && {
+      ...priceListEdit,
+      priceList: addOptionalFields(priceListEdit.priceList),
+    },
   };
 }
 

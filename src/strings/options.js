@@ -31,6 +31,12 @@ export const INK_LEVEL_LABELS = {
   heavy: 'Heavy',
 };
 
+export const blackOnlyStrings = {
+  label: 'Black ink only',
+  hint: 'Previews and the ink estimate leave out colour.',
+  detail: 'black only',
+};
+
 /** Descriptions of price-list options that several screens show. */
 export const optionStrings = {
   weight: paper => `${paper.weightGsm} gsm`,

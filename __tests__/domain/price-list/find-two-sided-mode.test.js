@@ -22,3 +22,12 @@ it.each([
 it('returns null without a two-sided mode', () => {
   expect(findTwoSidedMode([BLACK, COLOR], COLOR)).toBeNull();
 });
+
+it('prefers the same ink to the same price rank', () => {
+  const black = { ...BLACK, isBlackOnly: true };
+  const duplexBlack = { ...DUPLEX_BLACK, isBlackOnly: true };
+
+  expect(findTwoSidedMode([black, duplexBlack, DUPLEX_COLOR], black)).toBe(
+    duplexBlack,
+  );
+});

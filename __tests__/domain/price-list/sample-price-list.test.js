@@ -1,4 +1,5 @@
 import { createSamplePriceList } from '../../../src/domain/price-list/sample-price-list';
+import { PRESET_LABELS } from '../../../src/strings/presets';
 
 const createSample = options =>
   createSamplePriceList({ labels: {}, createId: () => 'id', ...options });
@@ -21,4 +22,12 @@ it('sets no shop pricing, which the editor keeps collapsed', () => {
   });
 
   expect(foldCharges ?? minimumCharge ?? quantityDiscounts).toBeUndefined();
+});
+
+it.each(['metric', 'us'])('marks the black modes of the %s sample', region => {
+  const { colorModes } = createSample({ region, labels: PRESET_LABELS });
+
+  expect(
+    colorModes.filter(mode => mode.isBlackOnly).map(mode => mode.label),
+  ).toEqual(['Black', 'Black, two-sided']);
 });

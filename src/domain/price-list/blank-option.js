@@ -11,7 +11,7 @@ const BLANK_FIELDS_BY_GROUP = {
     tint: PAPER_TINTS.white,
     perUnit: null,
   },
-  colorModes: { multiplier: null, sides: 1 },
+  colorModes: { multiplier: null, sides: 1, isBlackOnly: false },
   finishes: { kind: 'other', perUnit: null, flatFee: 0, isPerCopy: false },
   turnaroundTiers: { businessDays: null, surchargePct: 0 },
 };

@@ -4,15 +4,25 @@ function listModesByPrice(colorModes, sides) {
     .sort((first, second) => second.multiplier - first.multiplier);
 }
 
-/**
- * Returns the two-sided counterpart of the one-sided `colorMode`, or null when
- * `colorModes` has no two-sided mode. Nothing links the two in the data, so they
- * are paired by price rank, from the most expensive down.
- */
-export function findTwoSidedMode(colorModes, colorMode) {
+function findModeOfSameRank(colorModes, colorMode) {
   const rank = listModesByPrice(colorModes, 1).findIndex(
     mode => mode.id === colorMode.id,
   );
   const twoSidedModes = listModesByPrice(colorModes, 2);
   return twoSidedModes[rank] ?? twoSidedModes.at(-1) ?? null;
+}
+
+/**
+ * Returns the two-sided counterpart of the one-sided `colorMode`, or null when
+ * `colorModes` has no two-sided mode. Modes are paired by price rank, from the most
+ * expensive down, and one with the same `isBlackOnly` is preferred.
+ */
+export function findTwoSidedMode(colorModes, colorMode) {
+  const sameInkModes = colorModes.filter(
+    mode => mode.isBlackOnly === colorMode.isBlackOnly,
+  );
+  return (
+    findModeOfSameRank(sameInkModes, colorMode) ??
+    findModeOfSameRank(colorModes, colorMode)
+  );
 }

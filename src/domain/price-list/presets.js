@@ -80,10 +80,10 @@ const US_PRESETS = {
 
 const COMMON_PRESETS = {
   colorModes: {
-    blackOneSide: { sides: 1 },
-    blackTwoSides: { sides: 2 },
-    colorOneSide: { sides: 1 },
-    colorTwoSides: { sides: 2 },
+    blackOneSide: { sides: 1, isBlackOnly: true },
+    blackTwoSides: { sides: 2, isBlackOnly: true },
+    colorOneSide: { sides: 1, isBlackOnly: false },
+    colorTwoSides: { sides: 2, isBlackOnly: false },
   },
   finishes: {
     matteLaminate: { kind: 'laminate-matte' },

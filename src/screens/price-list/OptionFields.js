@@ -20,6 +20,7 @@ import {
   TEXTURES,
 } from '../../domain/price-list/price-list';
 import {
+  blackOnlyStrings,
   COATING_LABELS,
   FINISH_KIND_LABELS,
   INK_LEVEL_LABELS,
@@ -32,6 +33,14 @@ import { SegmentedField } from './SegmentedField';
 import { TintField } from './TintField';
 import { UnitsField } from './UnitsField';
 import { useOptionGroup } from './use-option-group';
+
+function SwitchField({ label, hint, value, onChange }) {
+  return (
+    <View style={styles.fullWidthRow}>
+      <ToggleRow title={label} detail={hint} isOn={value} onToggle={onChange} />
+    </View>
+  );
+}
 
 function SizeFields({ bindField, isPriceFocused, currency, units }) {
   return (
@@ -106,6 +115,10 @@ function ColorModeFields({ bindField, isPriceFocused }) {
         values={[1, 2]}
         labels={strings.sideLabels}
       />
+      <SwitchField
+        {...bindField('isBlackOnly', blackOnlyStrings.label)}
+        hint={blackOnlyStrings.hint}
+      />
     </>
   );
 }
@@ -142,14 +155,7 @@ function FinishFields({ bindField, isPriceFocused, currency }) {
           ))}
         </ChipGroup>
       </FieldFrame>
-      <View style={styles.fullWidthRow}>
-        <ToggleRow
-          title={perCopyField.label}
-          detail={strings.chargePerCopyHint}
-          isOn={perCopyField.value}
-          onToggle={perCopyField.onChange}
-        />
-      </View>
+      <SwitchField {...perCopyField} hint={strings.chargePerCopyHint} />
     </>
   );
 }

@@ -21,9 +21,14 @@ const INK_ICONS = {
   heavy: 'water',
 };
 
+const COLOR_ICONS_BY_SIDES = {
+  1: 'palette-outline',
+  2: 'palette-swatch-outline',
+};
+
 const ICON_GETTERS = {
-  colorModes: ({ sides }) =>
-    sides === 2 ? 'palette-swatch-outline' : 'palette-outline',
+  colorModes: ({ sides, isBlackOnly }) =>
+    isBlackOnly ? 'circle-half-full' : COLOR_ICONS_BY_SIDES[sides],
   finishes: ({ kind }) => FINISH_ICONS[kind],
   inkTiers: ({ level }) => INK_ICONS[level],
   turnaroundTiers: ({ businessDays }) =>

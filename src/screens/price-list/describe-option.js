@@ -1,7 +1,12 @@
 import { formatDimensions } from '../../domain/format/format-length';
 import { formatRate } from '../../domain/format/format-money';
 import { formatNumber, formatPercent } from '../../domain/format/format-number';
-import { INK_LEVEL_LABELS, optionStrings } from '../../strings/options';
+import { joinDetails } from '../../strings/common';
+import {
+  blackOnlyStrings,
+  INK_LEVEL_LABELS,
+  optionStrings,
+} from '../../strings/options';
 import { priceListStrings } from '../../strings/price-list';
 
 const DESCRIBERS = {
@@ -14,7 +19,10 @@ const DESCRIBERS = {
     value: formatRate(paper.perUnit, currency),
   }),
   colorModes: colorMode => ({
-    detail: priceListStrings.sideLabels[colorMode.sides],
+    detail: joinDetails(
+      priceListStrings.sideLabels[colorMode.sides],
+      colorMode.isBlackOnly && blackOnlyStrings.detail,
+    ),
     value: `× ${formatNumber(colorMode.multiplier)}`,
   }),
   finishes: (finish, { currency }) => ({
