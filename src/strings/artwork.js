@@ -7,6 +7,7 @@ export const artworkStrings = {
   blankSide: sideNoun => `The ${sideNoun} has no design yet.`,
   wrongShape:
     'Your design is not the shape of this job, so part of it is cut off.',
+  blackOnly: 'This job prints in black ink only, so colours show as greys.',
   chooseDesign: 'Choose your design',
   chooseAgain: 'Choose it again',
   showFix: 'See how to fix it',

@@ -11,7 +11,7 @@ export const INK_LABELS = {
 };
 
 /** What to expect of each ink level, by the paper's coating. */
-export const QUALITY_NOTES = {
+const QUALITY_NOTES = {
   uncoated: {
     light:
       'Uncoated paper suits light coverage. Expect a soft, natural look that is easy to write on.',
@@ -46,6 +46,29 @@ export const QUALITY_NOTES = {
   },
 };
 
+// Replaces the notes that speak of colour.
+const BLACK_QUALITY_NOTES = {
+  uncoated: {
+    medium:
+      'Uncoated paper absorbs ink, so medium coverage prints a little darker and softer than on screen.',
+    heavy:
+      'Heavy coverage on uncoated paper may look dull and dry slowly. A silk or gloss paper keeps blacks deep.',
+  },
+  matte: {
+    medium: 'Matte paper holds medium coverage well. Expect soft, even greys.',
+  },
+  silk: {
+    medium:
+      'Silk paper holds medium coverage well. Expect smooth greys and normal drying.',
+  },
+  gloss: {
+    medium:
+      'Gloss paper holds medium coverage well. Expect strong contrast and fine detail in photos.',
+    heavy:
+      'Gloss paper carries heavy coverage best. Expect deep blacks, though dark areas show fingerprints.',
+  },
+};
+
 export const inkStrings = {
   title: 'Ink coverage',
   toolLabel: 'Ink',
@@ -54,10 +77,14 @@ export const inkStrings = {
       ? 'No ink surcharge'
       : `${formatPercent(surchargePct)} ink surcharge`,
   swatchCaption: paper => `On ${paper.label}`,
-  describeSwatch: (coveragePct, paper) =>
-    `Magnified print dots at ${formatPercent(coveragePct)} coverage on ${
-      paper.label
-    }`,
+  describeSwatch({ paper, inkTier, colorMode }) {
+    const dots = colorMode.isBlackOnly ? 'black dots' : 'print dots';
+    const coverage = formatPercent(inkTier.coveragePct);
+    return `Magnified ${dots} at ${coverage} coverage on ${paper.label}`;
+  },
+  describeQuality: ({ paper: { coating }, inkTier: { level }, colorMode }) =>
+    (colorMode.isBlackOnly && BLACK_QUALITY_NOTES[coating][level]) ||
+    QUALITY_NOTES[coating][level],
 
   noDesignTitle: 'Not sure which level?',
   noDesignMessage: 'Attach your design to see how much of each ink it uses.',
@@ -75,7 +102,9 @@ export const inkStrings = {
     jobStrings.applyOption(INK_LEVEL_LABELS[level], differenceText),
   /** `sideNouns` holds getSideNoun of each side that has a design. */
   describeBasis(colorMode, sideNouns) {
-    const assumption = 'Assumes full-colour printing.';
+    const assumption = colorMode.isBlackOnly
+      ? 'Black ink only, so colours count as greys.'
+      : 'Assumes full-colour printing.';
     if (colorMode.sides === 1) {
       return assumption;
     }

@@ -7,6 +7,7 @@ import { PITCH } from '../../../src/drawing/fold/camera';
 import { createMaterial } from '../../../src/drawing/fold/create-material';
 import { drawPiece } from '../../../src/drawing/fold/draw-piece';
 import { createServices } from '../../../src/services/create-services';
+import { countColoredPixels } from '../../../test/colored-pixels';
 import { createFakeLibraries } from '../../../test/fakes/libraries';
 import { getPixel, readImagePixels } from '../../../test/pixels';
 
@@ -263,5 +264,37 @@ describe('a book', () => {
       findPoints(renderPiece({ ...paperback, pageCount }, spineView), 1).length;
 
     expect(getSpineArea(800) / getSpineArea(400)).toBeCloseTo(2, 0);
+  });
+});
+
+describe('black only', () => {
+  const print = {
+    isBlackOnly: true,
+    isSample: true,
+    isTwoSided: true,
+    back: null,
+  };
+
+  it.each([
+    ['tri-fold', OPEN_OUTSIDE],
+    ['tri-fold', OPEN_INSIDE],
+    ['perfect-bound', OPEN_OUTSIDE],
+    ['perfect-bound', OPEN_INSIDE],
+  ])('leaves no colour on the sample %s at %j', (foldStyle, pose) => {
+    const pixels = renderPiece({ foldStyle, pageCount: 400, print }, pose);
+
+    expect(countColoredPixels(pixels)).toBe(0);
+  });
+
+  it('keeps the tint: cyan on yellow paper is a darker yellow', () => {
+    const front = createNumberedArtwork(LANDSCAPE, [3], [297]);
+    const paper = { ...PAPER, tint: '#FFFF00' };
+
+    const pixels = renderPiece(
+      { foldStyle: 'flat', paper, print: { front, isBlackOnly: true } },
+      OPEN_OUTSIDE,
+    );
+
+    expect(listPages(pixels)).toEqual([6]);
   });
 });

@@ -6,9 +6,9 @@ import { createImageBytes } from '../../../test/images';
 const WHOLE_IMAGE = { x: 0, y: 0, width: 1, height: 1 };
 const SIZE = { widthPx: 512, heightPx: 512 };
 
-function estimateBytes(bytes, crop = WHOLE_IMAGE) {
+function estimateBytes(bytes, crop = WHOLE_IMAGE, isBlackOnly = false) {
   const loadEncodedData = async () => Skia.Data.fromBytes(bytes);
-  return estimateDesignInk({ loadEncodedData }, 'preview', crop);
+  return estimateDesignInk({ loadEncodedData }, 'preview', crop, isBlackOnly);
 }
 
 function readCaseFile(fileName) {
@@ -97,4 +97,33 @@ test('there is no estimate when Skia cannot allocate a surface', async () => {
   jest.spyOn(Skia.Surface, 'Make').mockReturnValueOnce(null);
 
   expect(await estimateBytes(bytes)).toBeNull();
+});
+
+describe('in black only', () => {
+  const estimateColor = color =>
+    estimateBytes(createImageBytes({ ...SIZE, color }), WHOLE_IMAGE, true);
+
+  test.each([
+    ['white', 0],
+    ['transparent', 0],
+    ['black', 100],
+    ['#808080', 50],
+    ['rgba(0, 0, 0, 0.2)', 20],
+    ['red', 70],
+    ['lime', 41],
+    ['blue', 89],
+  ])('a %s file has a coverage of %i', async (color, expectedPct) => {
+    expect((await estimateColor(color)).coveragePct).toBeCloseTo(
+      expectedPct,
+      0,
+    );
+  });
+
+  test('a coloured file uses no cyan, magenta or yellow', async () => {
+    expect(await estimateColor('brown')).toMatchObject({
+      cyanPct: 0,
+      magentaPct: 0,
+      yellowPct: 0,
+    });
+  });
 });

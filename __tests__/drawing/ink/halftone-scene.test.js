@@ -1,11 +1,17 @@
 import { HalftoneScene } from '../../../src/drawing/ink/HalftoneScene';
 import { getPixel, renderPixels } from '../../../test/pixels';
 
-function renderHalftone({ coveragePct, coating = 'silk', tint = '#FFFFFF' }) {
+function renderHalftone({
+  coveragePct,
+  isBlackOnly,
+  coating = 'silk',
+  tint = '#FFFFFF',
+}) {
   return renderPixels(
     <HalftoneScene
       paper={{ coating, tint }}
       coveragePct={coveragePct}
+      isBlackOnly={isBlackOnly}
       cellSize={10}
     />,
     { width: 100, height: 100 },
@@ -42,3 +48,14 @@ test('heavy ink is less dense on uncoated paper than on gloss', async () => {
 
   expect(uncoated - gloss).toBeGreaterThan(20);
 });
+
+test.each([20, 55, 85, 100])(
+  'black dots of %i%% cover that share of the paper',
+  async coveragePct => {
+    const { data } = await renderHalftone({ coveragePct, isBlackOnly: true });
+
+    const reds = data.filter((_, index) => index % 4 === 0);
+    const inkedPct = (100 * reds.filter(red => red < 155).length) / reds.length;
+    expect(Math.abs(inkedPct - coveragePct)).toBeLessThan(1.5);
+  },
+);

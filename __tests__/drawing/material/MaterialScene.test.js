@@ -3,6 +3,7 @@ import { makeMutable } from 'react-native-reanimated';
 import { getSheetLayout } from '../../../src/domain/material/sheet-layout';
 import { COATINGS, TEXTURES } from '../../../src/domain/price-list/price-list';
 import { MaterialScene } from '../../../src/drawing/material/MaterialScene';
+import { countColoredPixels } from '../../../test/colored-pixels';
 import { createImageBytes, decodeImageBytes } from '../../../test/images';
 import {
   countChangedPixels,
@@ -38,6 +39,7 @@ function createSplitArtwork(crop) {
 function renderSheet({
   paper,
   pose,
+  isBlackOnly,
   kinds = [],
   front = createArtwork('#203050'),
   back = null,
@@ -47,6 +49,7 @@ function renderSheet({
       layout={LAYOUT}
       paper={{ ...PAPER, ...paper }}
       finishes={kinds.map(kind => ({ kind }))}
+      isBlackOnly={isBlackOnly}
       artwork={{ front, back }}
       pose={makeMutable({ ...POSE, ...pose })}
       pixelRatio={2}
@@ -203,5 +206,35 @@ describe('finishes', () => {
     const tilted = await renderSheet({ kinds, pose: { tiltX: 1 } });
 
     expect(restRed - getPixel(tilted, 80, 60)[0]).toBeGreaterThan(40);
+  });
+});
+
+describe('black only', () => {
+  test.each([
+    ['front', 0],
+    ['back', 1],
+  ])('prints red on the %s as a dark grey', async (side, flip) => {
+    const red = {
+      [side]: createArtwork('red'),
+      pose: { flip },
+      isBlackOnly: true,
+    };
+    const gray = { [side]: createArtwork('#4D4D4D'), pose: { flip } };
+
+    expect(await countDifferences(red, gray)).toBe(0);
+  });
+
+  test('keeps the tint of the paper', async () => {
+    const kraft = { paper: { tint: '#CFAF83' }, front: createArtwork('white') };
+
+    expect(await countDifferences(kraft, { ...kraft, isBlackOnly: true })).toBe(
+      0,
+    );
+  });
+
+  test('keeps the gold of the foil', async () => {
+    const pixels = await renderSheet({ kinds: ['foil'], isBlackOnly: true });
+
+    expect(countColoredPixels(pixels)).toBeGreaterThan(200);
   });
 });

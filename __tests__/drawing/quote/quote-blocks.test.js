@@ -49,6 +49,17 @@ test('a design is multiplied over the paper tint', async () => {
   expect(getPixel(pixels, ...THUMBNAIL_CENTER)).toEqual([207, 0, 0, 255]);
 });
 
+test('a black-only design darkens the tint and keeps its hue', async () => {
+  const image = decodeImageBytes(
+    createImageBytes({ widthPx: 10, heightPx: 14, color: 'lime' }),
+  );
+  const artwork = { image, crop: { x: 0, y: 0, width: 1, height: 1 } };
+
+  const pixels = await renderQuote({ sheet: { artwork, isBlackOnly: true } });
+
+  expect(getPixel(pixels, ...THUMBNAIL_CENTER)).toEqual([122, 103, 77, 255]);
+});
+
 test('a ten-digit total in KWD stays on one line', async () => {
   const ordinary = await renderQuote({});
 

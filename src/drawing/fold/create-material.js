@@ -1,5 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
 import { isBoundStyle } from '../../domain/folding/fold-styles';
+import { getPrintMatrix } from '../print-colors';
 import { createBookTextures } from './book-textures';
 import { createSheetTextures } from './sheet-textures';
 
@@ -8,11 +9,11 @@ const GLOSS_BY_COATING = { uncoated: 0, matte: 0.03, silk: 0.08, gloss: 0.17 };
 const GLOSS_BY_FINISH_KIND = { 'laminate-matte': 0.03, 'laminate-gloss': 0.22 };
 
 /**
- * Returns the `{ textures, tint, edgeColor, gloss }` that drawPiece draws with.
+ * Returns drawPiece's `{ textures, printMatrix, tint, edgeColor, gloss }`.
  *
  * @param {object} options.piece `{ foldStyle, trimSize, paper }`
- * @param {object} options.print `{ front, back, isSample, isTwoSided, laminateKind }`,
- *   where a side is `{ image, crop }` and only `back` can be null
+ * @param {object} options.print `{ front, back, isSample, isTwoSided, isBlackOnly,
+ *   laminateKind }`, where a side is `{ image, crop }` and only `back` can be null
  * @param {object} options.fontSet from loadFonts
  */
 export function createMaterial(options) {
@@ -21,6 +22,7 @@ export function createMaterial(options) {
     textures: isBoundStyle(foldStyle)
       ? createBookTextures(options)
       : createSheetTextures(options),
+    printMatrix: getPrintMatrix(options.print.isBlackOnly),
     tint: Array.from(Skia.Color(paper.tint)).slice(0, 3),
     edgeColor: paper.tint,
     gloss:

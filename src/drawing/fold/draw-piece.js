@@ -59,7 +59,7 @@ function drawGround(frame, sheets) {
   });
 }
 
-function drawStrip(frame, strip, { textures, tint, gloss }) {
+function drawStrip(frame, strip, { textures, printMatrix, tint, gloss }) {
   'worklet';
   const { canvas, camera, halfLength, shadowUniforms, edgePaint } = frame;
   const { start, end, startOffset, endOffset, startNormal, endNormal } = strip;
@@ -73,6 +73,7 @@ function drawStrip(frame, strip, { textures, tint, gloss }) {
   const overlap = span * Math.min(1, STRIP_OVERLAP / projectedWidth);
   const uniforms = shadowUniforms.concat(
     [camera.eyeY, camera.eyeZ],
+    printMatrix,
     tint,
     gloss,
     strip.sheetIndex,

@@ -39,6 +39,7 @@ float getShadow(float3 point, float4 sheet) {
 const PAPER_SOURCE = `
 uniform shader artwork;
 uniform float2 eye;
+uniform float3x3 printMatrix;
 uniform float3 tint;
 uniform float gloss;
 uniform float sheetIndex;
@@ -90,8 +91,8 @@ half4 main(float2 position) {
   float deviation = (reflection.x + 0.56 - 0.5 * reflection.y) / 0.16;
   float sheen = gloss * exposure * exp(-deviation * deviation);
 
-  half4 ink = artwork.eval(position);
-  float3 color = (ink.rgb + 1.0 - ink.a) * tint * min(brightness, 1.0);
+  float4 ink = artwork.eval(position);
+  float3 color = (ink.rgb * printMatrix + 1.0 - ink.a) * tint * min(brightness, 1.0);
   return half4(mix(color, float3(1.0), sheen), 1.0);
 }
 `;

@@ -25,14 +25,23 @@ uniform float haze;
 
 const float PI = 3.14159265;
 
+// Returns 1 inside and 0 outside the disc of the given area at each cell's centre.
+float getDiscMask(float2 cellPosition, float area) {
+  float centerDistance = length(fract(cellPosition) - 0.5);
+  float radius = sqrt(area / PI);
+  float blur = min(edgeBlur, radius);
+  return area > 0 ? 1 - smoothstep(radius - blur, radius + blur, centerDistance) : 0;
+}
+
 // Returns the light that one ink's screen of round dots lets through at position.
 float3 getTransmittance(float2 position, float angleDegrees, float dotArea, float4 inkColor) {
   float angle = radians(angleDegrees);
   float2x2 rotation = float2x2(cos(angle), sin(angle), -sin(angle), cos(angle));
-  float centerDistance = length(fract(rotation * position / cellSize) - 0.5);
-  float radius = sqrt(dotArea / PI);
-  float blur = min(edgeBlur, radius);
-  float bareFraction = smoothstep(radius - blur, radius + blur, centerDistance);
+  float2 cellPosition = rotation * position / cellSize;
+  // Dots that would overlap become a solid with round holes.
+  float bareFraction = dotArea > PI / 4
+    ? getDiscMask(cellPosition + 0.5, 1 - dotArea)
+    : 1 - getDiscMask(cellPosition, dotArea);
   return mix(inkColor.rgb, float3(1), bareFraction);
 }
 
@@ -46,14 +55,14 @@ half4 main(float2 position) {
 }`);
 
 /**
- * Fills the canvas with a four-colour halftone of `coveragePct` (1 to 100) on
- * `paper`, at the usual screen angles. `cellSize` is the distance between dots.
+ * Fills the canvas with a four-colour or black halftone of `coveragePct` (1 to 100)
+ * on `paper`, at the usual screen angles. `cellSize` is the distance between dots.
  */
-export function HalftoneScene({ paper, coveragePct, cellSize }) {
+export function HalftoneScene({ paper, coveragePct, isBlackOnly, cellSize }) {
   const uniforms = {
     paperColor: Array.from(Skia.Color(paper.tint)),
     inkColors: INK_RGBA,
-    dotAreas: getTintDotAreas(coveragePct),
+    dotAreas: getTintDotAreas(coveragePct, isBlackOnly),
     cellSize,
     ...INK_HOLDOUT_BY_COATING[paper.coating],
   };

@@ -5,8 +5,12 @@ import {
   MipmapMode,
   Skia,
 } from '@shopify/react-native-skia';
-import { estimateInkCoverage } from '../../domain/ink/estimate-ink-coverage';
+import {
+  estimateBlackCoverage,
+  estimateInkCoverage,
+} from '../../domain/ink/estimate-ink-coverage';
 import { analyzeStoredImage } from '../decode-stored-image';
+import { createPrintPaint } from '../print-colors';
 import { createSurface } from '../raster-surface';
 
 const SAMPLES_PER_SIDE = 128;
@@ -19,9 +23,11 @@ const GRID_ANGLE_DEGREES = (Math.atan(1 / SAMPLES_PER_SIDE) * 180) / Math.PI;
  * because ink is not linear in RGB: black text on white needs more black ink than
  * the grey that it averages to.
  */
-function samplePixels(image, crop) {
+function samplePixels(image, crop, isBlackOnly) {
   const surface = createSurface(SAMPLES_PER_SIDE, SAMPLES_PER_SIDE);
   const canvas = surface.getCanvas();
+  const paint = createPrintPaint(isBlackOnly);
+  paint.setAntiAlias(false);
   canvas.clear(Skia.Color('transparent'));
   canvas.rotate(GRID_ANGLE_DEGREES, SAMPLES_PER_SIDE / 2, SAMPLES_PER_SIDE / 2);
   canvas.scale(
@@ -34,6 +40,7 @@ function samplePixels(image, crop) {
     -crop.y * image.height(),
     FilterMode.Nearest,
     MipmapMode.None,
+    paint,
   );
   const rgbaPixels = canvas.readPixels(0, 0, {
     width: SAMPLES_PER_SIDE,
@@ -41,6 +48,7 @@ function samplePixels(image, crop) {
     colorType: ColorType.RGBA_8888,
     alphaType: AlphaType.Unpremul,
   });
+  paint.dispose();
   surface.dispose();
   return rgbaPixels;
 }
@@ -49,8 +57,11 @@ function samplePixels(image, crop) {
  * Resolves to the ink estimate of the stored image at `uri` within `crop` (see
  * getTrimCrop), or to null if the image cannot be read.
  */
-export function estimateDesignInk(imageService, uri, crop) {
+export function estimateDesignInk(imageService, uri, crop, isBlackOnly) {
+  const estimateCoverage = isBlackOnly
+    ? estimateBlackCoverage
+    : estimateInkCoverage;
   return analyzeStoredImage(imageService, uri, image =>
-    estimateInkCoverage(samplePixels(image, crop)),
+    estimateCoverage(samplePixels(image, crop, isBlackOnly)),
   );
 }

@@ -47,13 +47,14 @@ export function MaterialScene({
   layout,
   paper,
   finishes,
+  isBlackOnly,
   artwork,
   pose,
   pixelRatio,
 }) {
   const materialUniforms = useMemo(
-    () => getMaterialUniforms({ layout, paper, finishes }),
-    [layout, paper, finishes],
+    () => getMaterialUniforms({ layout, paper, finishes, isBlackOnly }),
+    [layout, paper, finishes, isBlackOnly],
   );
   const uniforms = useDerivedValue(() => ({
     ...materialUniforms,

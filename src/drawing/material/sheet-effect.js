@@ -10,6 +10,7 @@ uniform shader frontArtwork;
 uniform shader backArtwork;
 uniform float sideIndex;
 uniform float pixelRatio;
+uniform float3x3 printMatrix;
 uniform float3 tint;
 uniform float roughness;
 uniform float reflectance;
@@ -30,7 +31,7 @@ float3 encodeGamma(float3 color) {
 // The fraction of light that the ink lets through. Transparent pixels are bare paper.
 float3 sampleInk(float2 point) {
   float4 artwork = sideIndex < 0.5 ? frontArtwork.eval(point) : backArtwork.eval(point);
-  return artwork.rgb + 1.0 - artwork.a;
+  return artwork.rgb * printMatrix + 1.0 - artwork.a;
 }
 
 float3 shadeSide(float2 point, float3 ink, float3 ray, float pixelSize) {

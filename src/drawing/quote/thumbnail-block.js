@@ -8,6 +8,7 @@ import { scaleToLongSide } from '../../domain/format/fit-size';
 import { colors } from '../../theme';
 import { createStrokePaint } from '../create-paint';
 import { createDrawingBlock, fillRect } from '../document/blocks';
+import { createPrintPaint } from '../print-colors';
 
 const SHEET_LONG_SIDE = 84;
 const CROP_MARK_GAP = 2;
@@ -15,14 +16,15 @@ const CROP_MARK_GAP = 2;
 const MARGIN = 8;
 const LINE_WIDTH = 0.5;
 
-function drawDesign(canvas, sheetRect, { image, crop }) {
+function drawDesign(canvas, sheetRect, { artwork, isBlackOnly }) {
+  const { image, crop } = artwork;
   const sourceRect = {
     x: crop.x * image.width(),
     y: crop.y * image.height(),
     width: crop.width * image.width(),
     height: crop.height * image.height(),
   };
-  const paint = Skia.Paint();
+  const paint = createPrintPaint(isBlackOnly);
   // Ink is translucent, so the paper's tint shows through it.
   paint.setBlendMode(BlendMode.Multiply);
   canvas.drawImageRectOptions(
@@ -78,8 +80,8 @@ export function getThumbnailWidth(trimSize) {
 /**
  * The job's sheet between crop marks.
  *
- * @param {object} sheet `{ trimSize, tint, creaseLines, artwork }`, where
- *   `artwork` is `{ image, crop }`, or null for a blank sheet
+ * @param {object} sheet `{ trimSize, tint, creaseLines, artwork, isBlackOnly }`,
+ *   where `artwork` is `{ image, crop }`, or null for a blank sheet
  */
 export function createThumbnailBlock(sheet) {
   const sheetRect = {
@@ -93,7 +95,7 @@ export function createThumbnailBlock(sheet) {
       canvas.translate(MARGIN, MARGIN);
       fillRect(canvas, sheetRect, sheet.tint);
       if (sheet.artwork) {
-        drawDesign(canvas, sheetRect, sheet.artwork);
+        drawDesign(canvas, sheetRect, sheet);
       }
       drawLines(canvas, sheetRect, sheet);
     },

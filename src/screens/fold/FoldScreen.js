@@ -18,6 +18,7 @@ import {
   selectJobOptions,
   selectWorkingJob,
 } from '../../store/working-job-selectors';
+import { artworkStrings } from '../../strings/artwork';
 import { foldStrings } from '../../strings/fold';
 import { FoldPreview } from './FoldPreview';
 import { PageCountCard } from './PageCountCard';
@@ -120,6 +121,9 @@ export function FoldScreen() {
               dispatch(editJob({ orientation }))
             }
           />
+          {colorMode.isBlackOnly && (
+            <Notice message={artworkStrings.blackOnly} />
+          )}
           <ArtworkNotice artwork={artwork} />
         </ScrollBody>
       </PreviewLayout>

@@ -23,6 +23,7 @@ export function usePieceMaterial({ front, back, frontStatus, backStatus }) {
   const fontSet = useFontSet();
   const { foldStyle, trimSize, paper } = useSelector(selectPiece);
   const { colorMode, finishes } = useSelector(selectJobOptions);
+  const { isBlackOnly } = colorMode;
   const isTwoSided = getPrintedSides(colorMode).includes('back');
   const laminateKind = LAMINATE_KINDS.find(kind =>
     finishes.some(finish => finish.kind === kind),
@@ -36,9 +37,18 @@ export function usePieceMaterial({ front, back, frontStatus, backStatus }) {
             back,
             isSample: frontStatus !== 'ready',
             isTwoSided,
+            isBlackOnly,
             laminateKind,
           },
-    [front, back, frontStatus, backStatus, isTwoSided, laminateKind],
+    [
+      front,
+      back,
+      frontStatus,
+      backStatus,
+      isTwoSided,
+      isBlackOnly,
+      laminateKind,
+    ],
   );
   return useMemo(
     () =>

@@ -63,7 +63,10 @@ export function EstimateCard() {
 
   const estimate = sides.some(side => side.status === 'loading')
     ? null
-    : averageInkEstimates(sides.map(side => side.estimate));
+    : averageInkEstimates(
+        sides.map(side => side.estimate),
+        colorMode.isBlackOnly,
+      );
   return (
     <Card>
       <View>
@@ -81,7 +84,7 @@ export function EstimateCard() {
             <JobThumbnail key={name} job={{ ...job, designId: design.id }} />
           ))}
         </View>
-        <InkBars estimate={estimate} />
+        <InkBars estimate={estimate} isBlackOnly={colorMode.isBlackOnly} />
       </Row>
       {estimate ? (
         <LevelSuggestion coveragePct={Math.round(estimate.coveragePct)} />

@@ -3,7 +3,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { formatPercent } from '../../domain/format/format-number';
 import { getInkPct } from '../../domain/ink/estimate-ink-coverage';
-import { PROCESS_INKS } from '../../domain/ink/process-inks';
+import { getPrintedInks } from '../../domain/ink/process-inks';
 import { INK_LABELS } from '../../strings/ink';
 import { colors, inkColors, radii, spacing } from '../../theme';
 
@@ -38,12 +38,12 @@ function InkBar({ ink, estimate }) {
   );
 }
 
-/** A bar for each process ink. The bars are empty while `estimate` is null. */
-export function InkBars({ estimate }) {
+/** A bar for each printed ink. The bars are empty while `estimate` is null. */
+export function InkBars({ estimate, isBlackOnly }) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.bars, { flexBasis: MIN_BARS_WIDTH * fontScale }]}>
-      {PROCESS_INKS.map(ink => (
+      {getPrintedInks(isBlackOnly).map(ink => (
         <InkBar key={ink} ink={ink} estimate={estimate} />
       ))}
     </View>

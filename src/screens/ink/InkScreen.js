@@ -7,7 +7,7 @@ import { PriceBar } from '../../components/PriceBar';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { rateInkQuality } from '../../domain/ink/ink-quality';
 import { selectJobOptions } from '../../store/working-job-selectors';
-import { inkStrings, QUALITY_NOTES } from '../../strings/ink';
+import { inkStrings } from '../../strings/ink';
 import { colors, radii } from '../../theme';
 import { EstimateCard } from './EstimateCard';
 import { InkSwatch } from './InkSwatch';
@@ -17,11 +17,11 @@ const WIDE_SWATCH_FRACTION = 0.78;
 const TONES_BY_RATING = { good: 'pass', fair: 'info', poor: 'warn' };
 
 function QualityNotice() {
-  const { paper, inkTier } = useSelector(selectJobOptions);
+  const { paper, inkTier, colorMode } = useSelector(selectJobOptions);
   return (
     <Notice
       tone={TONES_BY_RATING[rateInkQuality(paper.coating, inkTier.level)]}
-      message={QUALITY_NOTES[paper.coating][inkTier.level]}
+      message={inkStrings.describeQuality({ paper, inkTier, colorMode })}
     />
   );
 }

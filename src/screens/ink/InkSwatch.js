@@ -10,18 +10,19 @@ import { spacing } from '../../theme';
 
 /** The job's ink level as a magnified halftone on the job's paper. */
 export function InkSwatch({ cellSize, style }) {
-  const { paper, inkTier } = useSelector(selectJobOptions);
+  const { paper, inkTier, colorMode } = useSelector(selectJobOptions);
   return (
     <View
       accessible
       role="img"
-      aria-label={inkStrings.describeSwatch(inkTier.coveragePct, paper)}
+      aria-label={inkStrings.describeSwatch({ paper, inkTier, colorMode })}
       style={[styles.swatch, { backgroundColor: paper.tint }, style]}
     >
       <Canvas colorSpace="srgb" style={styles.canvas}>
         <HalftoneScene
           paper={paper}
           coveragePct={inkTier.coveragePct}
+          isBlackOnly={colorMode.isBlackOnly}
           cellSize={cellSize}
         />
       </Canvas>

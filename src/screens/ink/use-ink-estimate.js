@@ -3,22 +3,30 @@ import { useDesignAnalysis } from '../../components/hooks/use-design-analysis';
 import { getTrimCrop } from '../../domain/preflight/proof-geometry';
 import { estimateDesignInk } from '../../drawing/ink/estimate-design-ink';
 import { selectSettings } from '../../store/data-slice';
-import { selectTrimSize } from '../../store/working-job-selectors';
-
-function estimateTrimmedInk(imageService, inputs) {
-  const { previewUri } = inputs.design;
-  return estimateDesignInk(imageService, previewUri, getTrimCrop(inputs));
-}
+import {
+  selectJobOptions,
+  selectTrimSize,
+} from '../../store/working-job-selectors';
 
 /**
- * Estimates the ink of `design` within the working job's trim. Returns
- * `{ status, estimate }`, with a `status` of useDesignAnalysis.
+ * Estimates the ink of `design` within the working job's trim, in its colour mode.
+ * Returns `{ status, estimate }`, with a `status` of useDesignAnalysis.
  */
 export function useInkEstimate(design) {
-  const { status, result } = useDesignAnalysis('ink', estimateTrimmedInk, {
-    design,
-    trimSize: useSelector(selectTrimSize),
-    settings: useSelector(selectSettings),
-  });
+  const { isBlackOnly } = useSelector(selectJobOptions).colorMode;
+  const trimSize = useSelector(selectTrimSize);
+  const settings = useSelector(selectSettings);
+
+  function estimateTrimmedInk(imageService, inputs) {
+    const { previewUri } = inputs.design;
+    const crop = getTrimCrop(inputs);
+    return estimateDesignInk(imageService, previewUri, crop, isBlackOnly);
+  }
+
+  const { status, result } = useDesignAnalysis(
+    isBlackOnly ? 'black-ink' : 'process-inks',
+    estimateTrimmedInk,
+    { design, trimSize, settings },
+  );
   return { status, estimate: result };
 }

@@ -10,6 +10,7 @@ import { Screen, ScrollBody } from '../../components/Screen';
 import { Caption } from '../../components/Text';
 import { getMaterialAdvice } from '../../domain/material/material-advice';
 import { selectJobOptions } from '../../store/working-job-selectors';
+import { artworkStrings } from '../../strings/artwork';
 import { ADVICE_MESSAGES, materialStrings } from '../../strings/material';
 import { spacing } from '../../theme';
 import { AdviceButton } from './AdviceButton';
@@ -19,7 +20,8 @@ import { SheetPreview } from './SheetPreview';
 
 export function MaterialScreen({ navigation }) {
   const artwork = useSheetArtwork();
-  const adviceCodes = getMaterialAdvice(useSelector(selectJobOptions));
+  const options = useSelector(selectJobOptions);
+  const adviceCodes = getMaterialAdvice(options);
   const scrollRef = useRef(null);
   const choicesHeightRef = useRef(0);
   const chooseDesignAction = {
@@ -59,6 +61,9 @@ export function MaterialScreen({ navigation }) {
           {adviceCodes.map(code => (
             <Notice key={code} tone="warn" message={ADVICE_MESSAGES[code]} />
           ))}
+          {options.colorMode.isBlackOnly && (
+            <Notice message={artworkStrings.blackOnly} />
+          )}
           <ArtworkNotice artwork={artwork} />
           <Caption isCentered>{materialStrings.disclaimer}</Caption>
         </ScrollBody>

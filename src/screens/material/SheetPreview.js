@@ -81,6 +81,7 @@ export function SheetPreview({ artwork, width, height }) {
               layout={layout}
               paper={paper}
               finishes={finishes}
+              isBlackOnly={colorMode.isBlackOnly}
               artwork={artwork}
               pose={pose}
               pixelRatio={PixelRatio.get()}

@@ -17,7 +17,7 @@ import { getQuoteContent } from './quote-content';
 /** Returns the sheet that the thumbnail shows, or null while its design loads. */
 function useThumbnailSheet() {
   const { foldStyle } = useSelector(selectWorkingJob);
-  const { paper } = useSelector(selectJobOptions);
+  const { paper, colorMode } = useSelector(selectJobOptions);
   const trimSize = useSelector(selectTrimSize);
   const settings = useSelector(selectSettings);
   const design = useSelector(selectFrontDesign);
@@ -26,13 +26,14 @@ function useThumbnailSheet() {
     () => ({
       trimSize,
       tint: paper.tint,
+      isBlackOnly: colorMode.isBlackOnly,
       creaseLines: getCreaseLines({ foldStyle, trimSize, side: 'front' }),
       artwork: image && {
         image,
         crop: getTrimCrop({ design, trimSize, settings }),
       },
     }),
-    [design, foldStyle, image, paper, settings, trimSize],
+    [colorMode, design, foldStyle, image, paper, settings, trimSize],
   );
   return status === 'loading' ? null : sheet;
 }
