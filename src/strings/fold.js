@@ -6,6 +6,7 @@ import {
   convertLength,
   formatDimensions,
   formatLength,
+  MM_PER_INCH,
 } from '../domain/format/format-length';
 import { formatNumber } from '../domain/format/format-number';
 import { describeFieldProblem } from './fields';
@@ -50,6 +51,15 @@ function formatSize({ widthMm, heightMm }, units, decimalCount) {
 
 const formatEstimate = (lengthMm, units) =>
   `about ${formatLength(roundLength(lengthMm, units, 1), units)}`;
+
+/** In inches an allowance is the nearest of a ruler's 1/8, 1/16 and 1/32. */
+function formatAllowance(lengthMm, units) {
+  if (units === 'mm') {
+    return formatLength(lengthMm, units);
+  }
+  const denominator = 2 ** Math.round(Math.log2(MM_PER_INCH / lengthMm));
+  return `about 1/${denominator} in`;
+}
 
 const ADVICE_BY_CODE = {
   'needs-creasing': limit =>
@@ -122,18 +132,18 @@ export const foldStrings = {
   panelNotes: {
     'half-fold': () => 'One crease down the middle makes four pages.',
     'tri-fold': units =>
-      `The flap is ${formatLength(
+      `The flap is ${formatAllowance(
         TRI_FOLD_ALLOWANCE_MM,
         units,
       )} shorter so that it tucks in. ` +
-      `Some printers take off as little as ${formatLength(
+      `Some printers take off only ${formatAllowance(
         MIN_TRI_FOLD_ALLOWANCE_MM,
         units,
       )}, so confirm it with yours.`,
     'z-fold': () =>
       'The panels zigzag, so the back cover is on the other side of the sheet from the front.',
     'gate-fold': units =>
-      `Each flap is ${formatLength(
+      `Each flap is ${formatAllowance(
         GATE_FOLD_ALLOWANCE_MM,
         units,
       )} short of a quarter, so the two meet without catching.`,
