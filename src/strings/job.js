@@ -53,6 +53,9 @@ export const BREAKDOWN_LABELS = {
   turnaround: 'Turnaround',
 };
 
+// A size such as "Postcard" or "A2 poster" already names a product.
+const PRODUCT_NOUN_SUFFIX = /(card|flyer|brochure|poster)$/i;
+
 /** Text about a job that several screens show. */
 export const jobStrings = {
   copySuffix: ' (copy)',
@@ -76,5 +79,7 @@ export const jobStrings = {
   applyOption: (label, differenceText) =>
     differenceText ? `Use ${label} (${differenceText})` : `Use ${label}`,
   getDefaultName: (size, productType) =>
-    `${size.label} ${productType === 'custom' ? 'job' : productType}`,
+    PRODUCT_NOUN_SUFFIX.test(size.label)
+      ? size.label
+      : `${size.label} ${productType === 'custom' ? 'job' : productType}`,
 };

@@ -42,7 +42,13 @@ export const optionStrings = {
   weight: paper => `${paper.weightGsm} gsm`,
   paper: paper =>
     joinDetails(optionStrings.weight(paper), paper.coating, paper.texture),
-  sides: colorMode => (colorMode.sides === 2 ? 'both sides' : 'one side'),
+  /** Is empty for a label such as "Black, two-sided", which already says it. */
+  sides({ label, sides }) {
+    if (/\bside[ds]?\b/i.test(label)) {
+      return '';
+    }
+    return sides === 2 ? 'both sides' : 'one side';
+  },
   days: tier =>
     tier.businessDays === 0
       ? 'Same day'
