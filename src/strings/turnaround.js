@@ -12,6 +12,8 @@ export const turnaroundStrings = {
   holidayNote: '· allow for holidays',
   weekday: date => moment.utc(date).format('ddd'),
   dayOfMonth: date => moment.utc(date).format('D'),
+  weeksLater: (startDate, endDate) =>
+    `${moment.utc(endDate).diff(moment.utc(startDate), 'weeks')} weeks later`,
   describeSchedule: (today, readyDate) =>
     `Ordered ${today}, ready ${readyDate}. Saturdays and Sundays are skipped.`,
   surcharge: surchargePct =>

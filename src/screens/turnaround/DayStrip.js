@@ -8,6 +8,7 @@ import { turnaroundStrings } from '../../strings/turnaround';
 import { colors, radii, spacing } from '../../theme';
 
 const DAY_SIZE = 34;
+const SEPARATOR_HEIGHT = 16;
 const FONT_SCALE_LIMIT = 1.3;
 const HATCH_PATH = Array.from(
   { length: 11 },
@@ -53,48 +54,74 @@ const Day = memo(function ScheduleDay({ date, kind }) {
   );
 });
 
-/** The days from `today` to `readyDate`, with the skipped weekends hatched. */
-export function DayStrip({ today, readyDate, latestDate }) {
-  const { weeks, hasGap } = getScheduleDays({ today, readyDate, latestDate });
-  const description = turnaroundStrings.describeSchedule(
-    formatLongDate(today, today),
-    formatLongDate(readyDate, today),
-  );
+function Week({ days }) {
   return (
-    <View accessible role="img" aria-label={description} style={styles.strip}>
-      <View style={styles.week}>
-        {weeks[0].map(({ date }) => (
-          <Weekday key={date} date={date} />
-        ))}
-      </View>
-      {weeks.map((days, weekIndex) => (
-        <View
-          key={weekIndex}
-          style={[
-            styles.week,
-            weekIndex > 0 && styles.secondWeek,
-            hasGap && styles.gap,
-          ]}
-        >
-          {days.map(day => (
-            <Day key={day.date} {...day} />
-          ))}
-        </View>
+    <View style={styles.week}>
+      {days.map(day => (
+        <Day key={day.date} {...day} />
       ))}
     </View>
   );
 }
 
+/** Separates two weeks, at the same height with and without a `label`. */
+function WeekSeparator({ label }) {
+  return (
+    <View style={styles.separator}>
+      {label && (
+        <>
+          <View style={styles.rule} />
+          <Caption maxFontSizeMultiplier={1} style={styles.separatorLabel}>
+            {label}
+          </Caption>
+          <View style={styles.rule} />
+        </>
+      )}
+    </View>
+  );
+}
+
+/** The days from `today` to `readyDate`, with the skipped weekends hatched. */
+export function DayStrip({ today, readyDate, latestDate }) {
+  const { weeks, hasGap } = getScheduleDays({ today, readyDate, latestDate });
+  const [firstWeek, lastWeek] = weeks;
+  const description = turnaroundStrings.describeSchedule(
+    formatLongDate(today, today),
+    formatLongDate(readyDate, today),
+  );
+  return (
+    <View accessible role="img" aria-label={description}>
+      <View style={styles.week}>
+        {firstWeek.map(({ date }) => (
+          <Weekday key={date} date={date} />
+        ))}
+      </View>
+      <Week days={firstWeek} />
+      {lastWeek && (
+        <>
+          <WeekSeparator
+            label={
+              hasGap && turnaroundStrings.weeksLater(today, lastWeek[0].date)
+            }
+          />
+          <Week days={lastWeek} />
+        </>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  strip: { gap: spacing.xs },
   week: { flexDirection: 'row', justifyContent: 'space-between' },
-  secondWeek: {
-    paddingTop: spacing.xs,
-    borderTopWidth: 1,
-    borderTopColor: colors.surface,
+  separator: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    height: SEPARATOR_HEIGHT,
   },
-  gap: { borderTopColor: colors.border },
-  weekday: { width: DAY_SIZE, fontSize: 12 },
+  rule: { flex: 1, height: 1, backgroundColor: colors.divider },
+  separatorLabel: { fontSize: 12, lineHeight: SEPARATOR_HEIGHT },
+  weekday: { width: DAY_SIZE, marginBottom: spacing.xs, fontSize: 12 },
   day: {
     alignItems: 'center',
     justifyContent: 'center',
