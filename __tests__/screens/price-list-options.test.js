@@ -181,6 +181,8 @@ it('refuses an option beyond 200 in a group', async () => {
   await renderPriceList({ priceList: buildPriceList({ sizes }) });
   await pressButton('Add size');
   expect(
-    screen.getByText('A group holds at most 200 options.'),
+    screen.getByText(
+      'A group holds at most 200 options. Delete one to add another.',
+    ),
   ).toBeOnTheScreen();
 });

@@ -23,6 +23,16 @@ module.exports = [
     name: 'compare-deadline',
     steps: [...FLYER, COMPARE, pressButton(/^Needed by/)],
   },
+  {
+    name: 'compare-deadline-distant',
+    steps: [
+      ...FLYER,
+      COMPARE,
+      pressButton(/^Needed by/),
+      pressRadio(/^Friday 22 January/),
+      pressButton(/^Needed by/),
+    ],
+  },
   { name: 'compare-papers', steps: [...FLYER, COMPARE, pressRadio('Paper')] },
   {
     name: 'compare-nothing-fits',

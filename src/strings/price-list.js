@@ -58,7 +58,8 @@ export const priceListStrings = {
   add: 'Add',
   addOption: group => `Add ${GROUP_STRINGS[group].noun}`,
   editOption: group => `Edit ${GROUP_STRINGS[group].noun}`,
-  groupFull: maxCount => `A group holds at most ${maxCount} options.`,
+  groupFull: maxCount =>
+    `A group holds at most ${maxCount} options. Delete one to add another.`,
   required: 'Needed',
   reorder: group => `Reorder ${GROUP_STRINGS[group].title.toLowerCase()}`,
   finishReordering: 'Finish reordering',

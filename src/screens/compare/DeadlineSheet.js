@@ -55,6 +55,9 @@ export function DeadlineSheet({ selectedDeadline, onSelect, onClose }) {
       title={compareStrings.deadline}
       subtitle={compareStrings.deadlineNote}
       items={dayOffsets.map(dayOffset => ({ dayOffset }))}
+      selectedIndex={dayOffsets.indexOf(
+        selectedDeadline && countDays(today, selectedDeadline),
+      )}
       renderRow={({ dayOffset }) => (
         <DeadlineRow
           dayOffset={dayOffset}

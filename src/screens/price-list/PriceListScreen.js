@@ -18,7 +18,7 @@ import {
 import { showMessage } from '../../store/session-slice';
 import { priceListStrings } from '../../strings/price-list';
 import { FeesCard } from './FeesCard';
-import { GroupChips } from './GroupChips';
+import { GroupChips, PinnedGroupChips } from './GroupChips';
 import { GroupHeader } from './GroupHeader';
 import { getListItems } from './list-items';
 import { MorePricingSections } from './more-pricing/MorePricingSections';
@@ -30,6 +30,8 @@ import { SaveBar } from './SaveBar';
 import { useSheet } from './use-sheet';
 
 const MORE_PRICING_ITEM = { key: 'morePricing', group: 'morePricing' };
+// In a longer list, the group chips at the top would be too far to scroll back to.
+const MAX_UNPINNED_ITEM_COUNT = 60;
 
 function getItemType(item) {
   return item.option || item === MORE_PRICING_ITEM ? item.group : 'header';
@@ -127,8 +129,15 @@ export function PriceListScreen() {
     );
   }
 
+  const areChipsPinned = items.length > MAX_UNPINNED_ITEM_COUNT;
+  const chipProps = {
+    onSelect: scrollToGroup,
+    onSelectMorePricing: showMorePricing,
+  };
+
   return (
     <Screen title={priceListStrings.title}>
+      {areChipsPinned && <PinnedGroupChips {...chipProps} />}
       <FormContext value={form.registerInvalidField}>
         <ListBody
           ref={listRef}
@@ -136,10 +145,7 @@ export function PriceListScreen() {
             <>
               <SampleCard />
               <FeesCard />
-              <GroupChips
-                onSelect={scrollToGroup}
-                onSelectMorePricing={showMorePricing}
-              />
+              {!areChipsPinned && <GroupChips {...chipProps} />}
             </>
           }
           data={items}
