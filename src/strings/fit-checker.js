@@ -73,6 +73,7 @@ export const fitCheckerStrings = {
   remove: 'Remove',
 
   saveReport: 'Save report image',
+  saveReportShort: 'Save report',
   reportHeading: 'Fit check report',
   reportTitle: (jobName, sideLabel) =>
     joinDetails(jobName, sideLabel, 'fit check'),

@@ -3,6 +3,8 @@ import { useSelector } from 'react-redux';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { useGoBack } from '../../components/hooks/use-go-back';
+import { useIsWideWindow } from '../../components/hooks/use-is-wide-window';
+import { Fill } from '../../components/Row';
 import { hasFailure } from '../../domain/preflight/fit-report';
 import { selectIsImporting } from '../../store/candidates-slice';
 import { commonStrings } from '../../strings/common';
@@ -11,8 +13,8 @@ import { spacing } from '../../theme';
 import { useReportShare } from './use-report-share';
 import { useStatusAction } from './use-status-action';
 
-// Below this window width, two buttons have no room for an icon.
-const MIN_ICON_WINDOW_WIDTH = 360;
+// Below this window width, two buttons have no room for an icon or a long label.
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 
 /** Returns the props of the bar's main button: the next step for `fit`. */
 function usePrimaryAction({ fit, onChooseDesign, onShowSide }) {
@@ -40,6 +42,7 @@ function usePrimaryAction({ fit, onChooseDesign, onShowSide }) {
 
 export function FitActionBar({ fit, onChooseDesign, onShowSide }) {
   const { width, fontScale } = useWindowDimensions();
+  const isWide = useIsWideWindow();
   const isImporting = useSelector(selectIsImporting);
   const { isSharing, shareReport } = useReportShare(fit);
   const { label, icon, onPress } = usePrimaryAction({
@@ -47,25 +50,33 @@ export function FitActionBar({ fit, onChooseDesign, onShowSide }) {
     onChooseDesign,
     onShowSide,
   });
-  const hasIcon = !fit.design || width >= MIN_ICON_WINDOW_WIDTH * fontScale;
+  const isCompact =
+    Boolean(fit.design) && width < MIN_REGULAR_WINDOW_WIDTH * fontScale;
+  const buttonStyle = isWide ? styles.wideButton : styles.button;
   return (
     <BottomBar spansColumns>
+      {isWide && <Fill />}
       {fit.design && (
         <Button
           variant="secondary"
-          label={fitCheckerStrings.saveReport}
+          label={
+            isCompact
+              ? fitCheckerStrings.saveReportShort
+              : fitCheckerStrings.saveReport
+          }
+          aria-label={fitCheckerStrings.saveReport}
           isBusy={isSharing}
           onPress={shareReport}
-          style={styles.button}
+          style={buttonStyle}
           testID="save-report-button"
         />
       )}
       <Button
         label={label}
-        icon={hasIcon ? icon : undefined}
+        icon={isCompact ? undefined : icon}
         isBusy={isImporting}
         onPress={onPress}
-        style={[styles.button, fit.design && styles.pairedButton]}
+        style={[buttonStyle, fit.design && styles.pairedButton]}
         testID="fit-action-button"
       />
     </BottomBar>
@@ -74,6 +85,7 @@ export function FitActionBar({ fit, onChooseDesign, onShowSide }) {
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
+  wideButton: { minWidth: 200 },
   // The report button's label wraps first.
   pairedButton: { flexShrink: 0, maxWidth: '50%' },
 });

@@ -92,7 +92,7 @@ export function VerdictsCard({ fit }) {
   const rotationRow = isRotated && rows.find(row => row.fix);
   return (
     <ListCard>
-      <WrappingRow style={styles.row}>
+      <WrappingRow style={[styles.row, styles.fileRow]}>
         <WrappingFill>
           <Caption numberOfLines={1} ellipsizeMode="middle">
             {fitCheckerStrings.getDesignName(fit)}
@@ -121,6 +121,8 @@ const styles = StyleSheet.create({
   row: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    // Keeps the safe-margin checkbox in view on a 390 × 844 phone.
+    paddingVertical: spacing.xs,
   },
+  fileRow: { paddingTop: spacing.sm },
 });
