@@ -126,8 +126,8 @@ describe('rows', () => {
     await selectDeadline(/^Monday 18 January/);
 
     expect(getRowLabels()).toEqual([
-      'Express, €195.00, €0.195 each, +€65.00 · ready Mon 18 Jan, Over budget',
-      'Standard, €130.00, €0.130 each, Your choice · ready Thu 21 Jan, Late',
+      'Express, €195.00, €0.195 each, +€65.00 · ready\u00A0Mon\u00A018\u00A0Jan, Over budget',
+      'Standard, €130.00, €0.130 each, Your choice · ready\u00A0Thu\u00A021\u00A0Jan, Late',
     ]);
   });
 

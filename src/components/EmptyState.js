@@ -3,6 +3,9 @@ import { spacing } from '../theme';
 import { SheetIllustration } from './SheetIllustration';
 import { Heading, Text } from './Text';
 
+// Keeps the snackbar off the main button on a short phone.
+const BOTTOM_PADDING = 104;
+
 /** An illustrated message that fills the screen. `children` are its buttons. */
 export function EmptyState({ icon, title, message, header, children }) {
   return (
@@ -39,6 +42,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
+    paddingBottom: BOTTOM_PADDING,
   },
   message: { marginBottom: spacing.sm },
 });

@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     marginLeft: -spacing.sm,
     marginBottom: -spacing.sm,
   },
-  action: { maxWidth: '100%' },
+  action: { maxWidth: '100%', paddingVertical: spacing.sm },
 });

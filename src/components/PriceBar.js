@@ -19,6 +19,8 @@ import { Caption, FittedText, Text } from './Text';
 
 // The button and its gap, at the largest font scale that the bar allows.
 const BUTTON_WIDTH = 136;
+// Holds a unit price and a ready date on one line.
+const MIN_ONE_LINE_DETAILS_WIDTH = 190;
 
 const selectReadyText = createSelector([selectReadyDate], readyDate =>
   preventLineBreaks(jobStrings.readyOn(formatShortDate(readyDate))),
@@ -43,19 +45,21 @@ function Total({ totalText, width }) {
   );
 }
 
-function PriceDetails({ price }) {
+function PriceDetails({ price, isStacked }) {
   const readyText = useSelector(selectReadyText);
   const { currency, isSample } = useSelector(selectPriceList);
   if (!price) {
-    return <Text color="fail">{jobStrings.invalidPageCount}</Text>;
+    return <Caption color="fail">{jobStrings.invalidPageCount}</Caption>;
   }
+  const unitPriceText = jobStrings.each(
+    formatUnitPrice(price.unitPrice, currency),
+  );
   return (
     <>
       <Caption testID="price-details">
-        {joinDetails(
-          jobStrings.each(formatUnitPrice(price.unitPrice, currency)),
-          readyText,
-        )}
+        {isStacked
+          ? `${unitPriceText}\n${readyText}`
+          : joinDetails(unitPriceText, readyText)}
       </Caption>
       {isSample && (
         <Text variant="badge" color="warn">
@@ -69,7 +73,7 @@ function PriceDetails({ price }) {
 /** The working job's live price beside a button: `children`, or else Done. */
 export function PriceBar({ spansColumns, children }) {
   const goBack = useGoBack();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const price = useSelector(selectPrice);
   const { currency } = useSelector(selectPriceList);
   const totalText = price && formatMoney(price.total, currency);
@@ -80,6 +84,8 @@ export function PriceBar({ spansColumns, children }) {
   const isTotalAbove =
     price &&
     getTotalFontSize(totalText, inlineWidth) < typography.title.fontSize;
+  const areDetailsStacked =
+    isTotalAbove || inlineWidth < MIN_ONE_LINE_DETAILS_WIDTH * fontScale;
   return (
     <BottomBar
       spansColumns={spansColumns}
@@ -89,7 +95,7 @@ export function PriceBar({ spansColumns, children }) {
         {price && !isTotalAbove && (
           <Total totalText={totalText} width={inlineWidth} />
         )}
-        <PriceDetails price={price} />
+        <PriceDetails price={price} isStacked={areDetailsStacked} />
       </Fill>
       {children ?? (
         <Button

@@ -1,4 +1,5 @@
 import { formatShortDate } from '../../domain/format/format-date';
+import { preventLineBreaks } from '../../domain/format/prevent-line-breaks';
 import { sortTiersBySpeed } from '../../domain/price-list/price-list';
 import {
   calculatePrice,
@@ -38,7 +39,7 @@ export const DIMENSIONS = {
     getChanges: tier => ({ turnaroundId: tier.id }),
     getRank: tier => tier.surchargePct,
     getDetail: (tier, offer) =>
-      jobStrings.readyOn(formatShortDate(offer.readyDate)),
+      preventLineBreaks(jobStrings.readyOn(formatShortDate(offer.readyDate))),
   },
 };
 
