@@ -23,6 +23,17 @@ test('the group chips stay in reach far down a full price list', async ({
   await expect(getControl(page, 'button', 'Papers, 200')).toBeInViewport();
 });
 
+test('the message about a full group shows whole', async ({ page }) => {
+  await showScreenState(page, { steps: [launchFull()] });
+  await pressButton(page, 'Price list');
+
+  await pressButton(page, 'Add size');
+
+  await expect(page.getByText('Delete one to add another.')).toBeInViewport({
+    ratio: 1,
+  });
+});
+
 test('a sheet opens with its selected row in view', async ({ page }) => {
   await showScreenState(page, { steps: FLYER });
   await pressButton(page, /^Compare options/);

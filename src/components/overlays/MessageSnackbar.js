@@ -54,5 +54,13 @@ export function MessageSnackbar() {
 const styles = StyleSheet.create({
   layer: { justifyContent: 'flex-end', pointerEvents: 'none' },
   container: { alignItems: 'center', marginHorizontal: spacing.lg },
-  snackbar: { width: '100%', maxWidth: 480, backgroundColor: colors.text },
+  snackbar: {
+    // In the default row, the message cannot shrink and a long one overflows.
+    flexDirection: 'column',
+    flexWrap: 'nowrap',
+    alignItems: 'stretch',
+    width: '100%',
+    maxWidth: 480,
+    backgroundColor: colors.text,
+  },
 });
