@@ -1,9 +1,21 @@
-import { useEffect, useState } from 'react';
-import { useAnimatedReaction } from 'react-native-reanimated';
+import { useEffect, useLayoutEffect } from 'react';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+
+const LISTENER_ID = 1;
 
 function disposePicture(picture) {
   picture.dispose();
+}
+
+function addDisposalListener(sharedPicture) {
+  'worklet';
+  let previousPicture = sharedPicture.get();
+  sharedPicture.addListener(LISTENER_ID, picture => {
+    // A Canvas reads the value on the JavaScript thread when it renders, and
+    // would throw if the UI thread disposed of the picture during that read.
+    scheduleOnRN(disposePicture, previousPicture);
+    previousPicture = picture;
+  });
 }
 
 function disposeLastPicture(sharedPicture) {
@@ -17,18 +29,10 @@ function disposeLastPicture(sharedPicture) {
  * the garbage collector.
  */
 export function usePictureDisposal(sharedPicture) {
-  const [firstPicture] = useState(() => sharedPicture.get());
-
-  useAnimatedReaction(
-    () => sharedPicture.get(),
-    (picture, previousPicture) => {
-      // A Canvas reads the value on the JavaScript thread when it renders, and
-      // would throw if the UI thread disposed of the picture during that read.
-      if (picture !== previousPicture) {
-        scheduleOnRN(disposePicture, previousPicture ?? firstPicture);
-      }
-    },
-  );
+  // A layout effect runs before useDerivedValue starts to replace the picture.
+  useLayoutEffect(() => {
+    scheduleOnUI(addDisposalListener, sharedPicture);
+  }, [sharedPicture]);
 
   useEffect(
     () => () => scheduleOnUI(disposeLastPicture, sharedPicture),
