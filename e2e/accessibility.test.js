@@ -33,6 +33,12 @@ for (const state of SCREEN_STATES) {
     page,
   }) => {
     await showScreenState(page, state);
+    // A covered screen keeps its focusable controls until the transition ends.
+    await expect(
+      page
+        .getByRole('banner', { includeHidden: true })
+        .filter({ visible: true }),
+    ).toHaveCount(1);
     // A screen that is still fading in has less contrast.
     await captureStableFrame(page);
 
