@@ -6,12 +6,7 @@ import { readText } from './project-files';
 
 const PARSE_OPTIONS = { configFile: false, parserOpts: { plugins: ['jsx'] } };
 const WORKLET_HOOK_NAME = /^use(DerivedValue|AnimatedStyle|AnimatedProps)$/;
-const LIBRARY_WORKLET_NAMES = [
-  'clamp',
-  'createPicture',
-  'scheduleOnRN',
-  'withTiming',
-];
+const LIBRARY_WORKLET_NAMES = ['clamp', 'scheduleOnRN', 'withTiming'];
 
 function isWorklet({ node, parent }) {
   return (

@@ -1,6 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
 
-// The shares of red, green and blue in a colour's grey, as in PostScript.
+// The weights of red, green and blue in a colour's grey, as in PostScript.
 const GRAY_WEIGHTS = [0.3, 0.59, 0.11];
 const GRAY_ROWS = [GRAY_WEIGHTS, GRAY_WEIGHTS, GRAY_WEIGHTS];
 const IDENTITY_ROWS = [

@@ -12,7 +12,7 @@ export const CONTENT = 3;
 export const INDISTINCT = 4;
 
 const MIN_STRONG_PIXEL_COUNT = 16;
-const MIN_STRONG_SHARE = 0.5;
+const MIN_STRONG_RATIO = 0.5;
 // Bounds the work on an inset photo, whose contours all connect.
 const MAX_PIXEL_COUNT = 40000;
 const PIXELS_PER_STEP = 128;
@@ -56,7 +56,7 @@ function* traceContour(contourMap, queue) {
   }
   const isSharp =
     strongPixelCount >=
-    Math.max(MIN_STRONG_PIXEL_COUNT, MIN_STRONG_SHARE * queue.length);
+    Math.max(MIN_STRONG_PIXEL_COUNT, MIN_STRONG_RATIO * queue.length);
   return isSharp ? { label: CONTENT, strongPixelCount } : { label: INDISTINCT };
 }
 

@@ -10,7 +10,7 @@ const HALO_RATIO = 1.5;
 const PIXELS_PER_STEP = 128;
 
 const MIN_PATTERN_CONTOUR_COUNT = 8;
-const MIN_PATTERN_SHARE = 0.75;
+const MIN_PATTERN_RATIO = 0.75;
 const PATTERN_SIZE_TOLERANCE = 0.12;
 
 /** Tests for a strong contour that is not the blur or JPEG halo of one further in. */
@@ -43,8 +43,8 @@ function isPattern(contours, edgeLength) {
     )
     .map(({ offset }) => offset);
   return (
-    offsets.length >= MIN_PATTERN_SHARE * contours.length &&
-    offsets.at(-1) - offsets[0] >= MIN_PATTERN_SHARE * edgeLength
+    offsets.length >= MIN_PATTERN_RATIO * contours.length &&
+    offsets.at(-1) - offsets[0] >= MIN_PATTERN_RATIO * edgeLength
   );
 }
 

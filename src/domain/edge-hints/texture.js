@@ -6,7 +6,7 @@ const MAX_SAMPLE_ROW_COUNT = 8;
 const CELL_LENGTH_PX = 10;
 const WINDOW_CELL_COUNT = 20;
 // A few shapes that run off the edge cross a smaller share of a window's cells.
-const MIN_TEXTURED_SHARE = 0.5;
+const MIN_TEXTURED_RATIO = 0.5;
 const PADDING_PX = 20;
 
 function hasDetail({ pixels, widthPx, trimDepth }, band, cellOffset) {
@@ -38,7 +38,7 @@ export function* findTexture(raster, band) {
     WINDOW_CELL_COUNT * CELL_LENGTH_PX,
     band.length,
   );
-  const minCellCount = (MIN_TEXTURED_SHARE * windowLength) / CELL_LENGTH_PX;
+  const minCellCount = (MIN_TEXTURED_RATIO * windowLength) / CELL_LENGTH_PX;
   const textureFlags = new Uint8Array(band.length);
   const detailOffsets = [];
   for (let offset = 0; offset < band.length; offset += CELL_LENGTH_PX) {

@@ -1,3 +1,6 @@
+/** The crop that keeps a whole image. */
+export const FULL_CROP = { x: 0, y: 0, width: 1, height: 1 };
+
 function insetRect(rect, insetMm) {
   const limitedInsetMm = Math.min(insetMm, rect.width / 2, rect.height / 2);
   return {

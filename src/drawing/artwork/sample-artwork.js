@@ -1,10 +1,10 @@
 import { ClipOp, Skia } from '@shopify/react-native-skia';
+import { FULL_CROP } from '../../domain/preflight/proof-geometry';
 import { createPaint, createStrokePaint } from '../create-paint';
 import { drawSvgPath } from '../draw-svg-path';
 import { renderSheetImage } from './render-sheet-image';
 
 const LONG_SIDE_PX = 1536;
-const FULL_CROP = { x: 0, y: 0, width: 1, height: 1 };
 
 const WHITE = '#FFFFFF';
 const NAVY = '#12294D';

@@ -4,10 +4,9 @@ import {
   Skia,
   TileMode,
 } from '@shopify/react-native-skia';
+import { FULL_CROP } from '../../domain/preflight/proof-geometry';
 import { renderSheetImage } from '../artwork/render-sheet-image';
 import { createParagraphFactory } from '../document/paragraph-factory';
-
-const FULL_CROP = { x: 0, y: 0, width: 1, height: 1 };
 
 /**
  * Returns the crop of `artwork` (`{ image, crop }`) as an SkShader over the unit

@@ -90,7 +90,7 @@ export function FoldScreen() {
           />
         )}
       >
-        <ScrollBody {...scrollProps} testID="fold-scroll">
+        <ScrollBody {...scrollProps}>
           <PlaybackCard playback={playback} isFlat={foldStyle === 'flat'} />
           <SegmentedControl
             label={foldStrings.side}

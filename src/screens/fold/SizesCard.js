@@ -11,6 +11,7 @@ import {
   getFinishedSize,
   getFlatSize,
 } from '../../domain/folding/piece-sizes';
+import { getOrientation } from '../../domain/preflight/check-fit';
 import { foldStrings } from '../../strings/fold';
 import { spacing } from '../../theme';
 
@@ -18,8 +19,7 @@ const ORIENTATIONS = ['portrait', 'landscape'];
 
 export function SizesCard({ piece, units, onChangeOrientation }) {
   const { foldStyle, trimSize, pageCount, paper } = piece;
-  const orientation =
-    trimSize.widthMm > trimSize.heightMm ? 'landscape' : 'portrait';
+  const orientation = getOrientation(trimSize.widthMm, trimSize.heightMm);
   const isBound = isBoundStyle(foldStyle);
   const hasSpine = foldStyle === 'perfect-bound';
   const hasThickness = isBound && isValidPageCount(pageCount);
@@ -28,7 +28,7 @@ export function SizesCard({ piece, units, onChangeOrientation }) {
     : foldStrings.size;
   return (
     <ListCard>
-      {trimSize.widthMm !== trimSize.heightMm && (
+      {ORIENTATIONS.includes(orientation) && (
         <SegmentedControl
           label={foldStrings.orientation}
           values={ORIENTATIONS}
