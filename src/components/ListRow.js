@@ -27,10 +27,11 @@ export function ListRow({
   // An explicit label keeps the icons' glyphs out of what a screen reader says.
   const label =
     props.onPress && [title, detail, value].filter(Boolean).join(', ');
-  // The detail can hold an amount as long as the value.
+  // An amount has no breaking space, so the text must be as wide as the longest.
+  const words = [value || '', ...(detail || '').split(' ')];
   const minTextWidth = Math.max(
     MIN_TEXT_WIDTH,
-    estimateTextWidth(value || '', typography.caption.fontSize),
+    ...words.map(word => estimateTextWidth(word, typography.caption.fontSize)),
   );
   return (
     <Container aria-label={label} style={styles.row} {...props}>

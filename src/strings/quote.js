@@ -60,7 +60,7 @@ export const quoteDocumentStrings = {
       ? paper.label
       : appendDetail(paper.label, optionStrings.weight(paper)),
   describeColorMode: colorMode =>
-    /\bside[ds]?\b/i.test(colorMode.label)
+    optionStrings.sides(colorMode) === ''
       ? colorMode.label
       : appendDetail(colorMode.label, optionStrings.sides(colorMode)),
   readyNote: date => `Expected ready ${date} if ordered today.`,

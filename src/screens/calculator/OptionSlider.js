@@ -76,9 +76,9 @@ export function OptionSlider({ group, label, describeOption, testID }) {
         <View style={styles.slider}>
           <Slider
             label={label}
-            valueText={`${selectedOption.label}, ${describeOption(
-              selectedOption,
-            )}`}
+            valueText={[selectedOption.label, describeOption(selectedOption)]
+              .filter(Boolean)
+              .join(', ')}
             stopCount={options.length}
             index={index}
             onChange={optionIndex => selectOption(options[optionIndex])}
@@ -90,6 +90,7 @@ export function OptionSlider({ group, label, describeOption, testID }) {
         <ListSheet
           title={label}
           items={options}
+          selectedIndex={index}
           getSearchText={option => `${option.label} ${describeOption(option)}`}
           renderRow={option => (
             <OptionRow

@@ -84,6 +84,7 @@ export function PapersCard() {
         <ListSheet
           title={materialStrings.paper}
           items={papers}
+          selectedIndex={papers.indexOf(selectedPaper)}
           getSearchText={paper =>
             `${paper.label} ${optionStrings.paper(paper)}`
           }
