@@ -17,8 +17,12 @@ function createOverlayActions(setDialog, setSheetCount) {
     Keyboard.dismiss();
     return new Promise(resolve => {
       function onChoose(value) {
-        setDialog(null);
-        resolve(value);
+        // Outside the press event, React batches this with a dialog that follows.
+        // They then share a Modal: iOS cannot present one while it dismisses another.
+        setTimeout(() => {
+          setDialog(null);
+          resolve(value);
+        });
       }
       setDialog({ ...content, onChoose });
     });
