@@ -13,7 +13,7 @@ it('gives the export size for a design without bleed', () => {
   expect(describeCheck('bleed', 1748, 2480)).toMatchObject({
     finding:
       'No bleed. The shape is A5 as trimmed; it needs 3 mm more on every edge.',
-    fix: 'Export at 1819 × 2551 px (154 × 216 mm).',
+    fix: 'Extend the background; do not scale up. Export at 1819 × 2551 px (154 × 216 mm).',
   });
 });
 

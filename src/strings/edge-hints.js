@@ -49,8 +49,12 @@ export const edgeHintStrings = {
     'margin-content': edge => `Content near the ${edge} edge`,
     'blank-bleed': edge => `Blank bleed on the ${edge} edge`,
   },
-  hintDetail: (kind, areaCount) =>
-    joinDetails(areaCount > 1 && `${areaCount} areas`, FIXES_BY_KIND[kind]),
+  hintDetail: ({ kind, areaCount, isBleedMissing }) =>
+    joinDetails(
+      areaCount > 1 && `${areaCount} areas`,
+      // Enlarging a design to fill the bleed moves its content outwards.
+      isBleedMissing ? 'Add bleed, then check again' : FIXES_BY_KIND[kind],
+    ),
   uncertainTitle: 'Cannot tell everywhere',
   uncertainDetail: describeUncertainEdges,
 };

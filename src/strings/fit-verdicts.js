@@ -65,7 +65,13 @@ function describeBleed(fit) {
     unconfirmed: `Bleed cannot be confirmed: ${sizeLabel} has the same shape with and without its ${bleed} bleed.`,
     'wrong-shape': describeWrongShape(fit),
   };
-  return { finding: findings[getBleedFinding(fit)], fix: describeExport(fit) };
+  const code = getBleedFinding(fit);
+  // A file that is only scaled to the export size would pass.
+  const fix =
+    code === 'no-bleed'
+      ? `Extend the background; do not scale up. ${describeExport(fit)}`
+      : describeExport(fit);
+  return { finding: findings[code], fix };
 }
 
 function describeDpi(fit) {
@@ -87,15 +93,17 @@ const ORIENTATION_LABELS = { portrait: 'Portrait', landscape: 'Landscape' };
 function describeOrientation(fit) {
   const { design, trimSize, result } = fit;
   const found = getOrientation(design.widthPx, design.heightPx);
-  const needed = getOrientation(trimSize.widthMm, trimSize.heightMm);
+  const expected = getOrientation(trimSize.widthMm, trimSize.heightMm);
   if (result.orientation === 'fail') {
     return {
-      finding: `The image is ${found}; ${formatFitSize(fit)} is ${needed}.`,
-      fix: `Rotate the size to ${found}, or turn the design to ${needed}.`,
+      finding: `The image is ${found}; ${formatFitSize(fit)} is ${expected}.`,
+      fix: `Rotate the size to ${found}, or turn the design to ${expected}.`,
     };
   }
-  if (!found || !needed) {
-    return { finding: `A square ${needed ? 'image' : 'size'} fits either way` };
+  if (!found || !expected) {
+    return {
+      finding: `A square ${expected ? 'image' : 'size'} fits either way`,
+    };
   }
   return { finding: `${ORIENTATION_LABELS[found]}, like the size` };
 }

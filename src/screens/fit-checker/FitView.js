@@ -7,6 +7,7 @@ import { PageCountNotice } from '../../components/PageCountNotice';
 import { PreviewLayout } from '../../components/PreviewLayout';
 import { ScrollBody } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { getBleedFinding } from '../../domain/preflight/check-fit';
 import {
   selectImportError,
   selectIsImporting,
@@ -72,7 +73,7 @@ export function FitView({ fit, sides, onChooseDesign, onShowSide }) {
   return (
     <>
       <PreviewLayout renderPreview={renderProof}>
-        <ScrollBody ref={scrollRef} testID="fit-checker-scroll">
+        <ScrollBody ref={scrollRef}>
           <PageCountNotice />
           {sides.length > 1 && (
             <SegmentedControl
@@ -105,6 +106,7 @@ export function FitView({ fit, sides, onChooseDesign, onShowSide }) {
               <AdviceCard fit={fit} />
               <EdgeHintsCard
                 edgeHints={edgeHints}
+                isBleedMissing={getBleedFinding(fit) === 'no-bleed'}
                 onSelect={hint => proofRef.current.zoomToRect(hint.rect)}
               />
             </>

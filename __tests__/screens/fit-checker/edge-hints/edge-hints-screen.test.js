@@ -9,11 +9,11 @@ import { createImageBytes } from '../../../../test/images';
 const IMAGE_SIZE = { widthPx: 770, heightPx: 1080 };
 
 /** Opens the Fit Checker and chooses a white design with one black `rect`, in pixels. */
-async function chooseDesignWithRect(rect) {
+async function chooseDesignWithRect(rect, imageSize = IMAGE_SIZE) {
   const libraries = await renderFitChecker();
   const draw = canvas => canvas.drawRect(rect, Skia.Paint());
   queuePickedFile(libraries, {
-    bytes: createImageBytes({ ...IMAGE_SIZE, color: 'white', draw }),
+    bytes: createImageBytes({ ...imageSize, color: 'white', draw }),
   });
   await pressButton('Choose design');
 }
@@ -25,6 +25,15 @@ it('lists a logo in the margin and outlines it on the proof', async () => {
   expect(
     screen.getByTestId('proof-highlights', { includeHiddenElements: true }),
   ).toBeOnTheScreen();
+});
+
+it('asks for bleed before content is moved in a design without bleed', async () => {
+  await chooseDesignWithRect(
+    { x: 20, y: 500, width: 40, height: 40 },
+    { widthPx: 740, heightPx: 1050 },
+  );
+
+  expect(screen.getByText('Add bleed, then check again')).toBeOnTheScreen();
 });
 
 it('reports blank bleed without changing the bleed verdict', async () => {

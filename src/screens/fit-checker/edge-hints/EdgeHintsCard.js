@@ -35,7 +35,7 @@ function groupHints(hints) {
 }
 
 /** The `hints` of one kind on one edge. Each tap selects the next. */
-function HintRow({ hints, onSelect }) {
+function HintRow({ hints, isBleedMissing, onSelect }) {
   const [pressCount, setPressCount] = useState(0);
   const { kind, edge } = hints[0];
 
@@ -48,7 +48,11 @@ function HintRow({ hints, onSelect }) {
   return (
     <ListRow
       title={strings.hintTitles[kind](edge)}
-      detail={strings.hintDetail(kind, hints.length)}
+      detail={strings.hintDetail({
+        kind,
+        areaCount: hints.length,
+        isBleedMissing,
+      })}
       leading={<Icon name={`border-${edge}-variant`} color="warn" />}
       onPress={selectNextHint}
     >
@@ -61,7 +65,7 @@ function HintRow({ hints, onSelect }) {
  * Shows the result of useEdgeHints. `onSelect` receives the hint that is tapped,
  * with its `rect` cut down to the part to zoom to.
  */
-export function EdgeHintsCard({ edgeHints, onSelect }) {
+export function EdgeHintsCard({ edgeHints, isBleedMissing, onSelect }) {
   const { status, hints, uncertainEdges } = edgeHints;
   const badgeLabel = strings.badge(edgeHints);
   useAnnouncement(badgeLabel && `${strings.title}: ${badgeLabel}`);
@@ -83,7 +87,12 @@ export function EdgeHintsCard({ edgeHints, onSelect }) {
         }
       />
       {groupHints(hints).map(([key, group]) => (
-        <HintRow key={key} hints={group} onSelect={onSelect} />
+        <HintRow
+          key={key}
+          hints={group}
+          isBleedMissing={isBleedMissing}
+          onSelect={onSelect}
+        />
       ))}
       {status === 'found' && uncertainEdges.length > 0 && (
         <ListRow
