@@ -98,12 +98,7 @@ export function PriceBar({ spansColumns, children }) {
         <PriceDetails price={price} isStacked={areDetailsStacked} />
       </Fill>
       {children ?? (
-        <Button
-          label={commonStrings.done}
-          icon="check"
-          onPress={goBack}
-          testID="done-button"
-        />
+        <Button label={commonStrings.done} icon="check" onPress={goBack} />
       )}
     </BottomBar>
   );

@@ -10,6 +10,7 @@ import { findById } from '../domain/records';
 import { getReadyDate } from '../domain/schedule/get-ready-date';
 import { selectJobs, selectPriceList } from './data-slice';
 import { selectDesignById } from './job-list-selectors';
+import { getJobName } from './job-names';
 import { selectToday } from './session-slice';
 
 // Selectors for the Calculator and its tool screens. A job opens only when the
@@ -17,6 +18,9 @@ import { selectToday } from './session-slice';
 
 export const selectWorkingJob = state => state.jobEditor.job;
 export const selectBaselineJob = state => state.jobEditor.baselineJob;
+
+export const selectJobName = state =>
+  getJobName(selectWorkingJob(state), selectPriceList(state));
 
 export const selectHasUnsavedJob = state =>
   !isEqual(selectWorkingJob(state), selectBaselineJob(state));

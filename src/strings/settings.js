@@ -1,3 +1,4 @@
+import { FAILING_BELOW_DPI } from '../domain/preflight/check-fit';
 import { formatCount, formatList } from './common';
 
 export const settingsStrings = {
@@ -10,7 +11,7 @@ export const settingsStrings = {
   safeMargin: 'Safe margin',
   safeMarginHint: 'Keep text this far inside the trim',
   minDpi: 'Minimum DPI',
-  minDpiHint: 'Below 150 always fails',
+  minDpiHint: `Below ${FAILING_BELOW_DPI} always fails`,
   dpi: 'DPI',
   saved: 'Settings saved',
   demotionTitle: jobCount => `Return ${formatCount(jobCount, 'job')} to draft?`,

@@ -13,7 +13,7 @@ import { spacing } from '../../theme';
 export function AboutScreen() {
   return (
     <Screen title={aboutStrings.title}>
-      <ScrollBody tabIndex={0}>
+      <ScrollBody>
         <View style={styles.identity}>
           <Image aria-hidden source={appIcon} style={styles.appIcon} />
           <Heading variant="total" isCentered>

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
 import { Field } from '../../components/fields/Field';
+import { createFieldBinder } from '../../components/fields/field-binder';
 import { FieldRow } from '../../components/fields/FieldFrame';
 import { PercentField } from '../../components/fields/NumberField';
 import { Notice } from '../../components/Notice';
@@ -27,17 +28,11 @@ function TaxExample({ taxPct }) {
 }
 
 export function BusinessDetailsFields({ settings, isValid, onChange }) {
-  function getFieldProps(name) {
-    return {
-      label: strings[name],
-      value: settings[name],
-      onChange: value => onChange({ [name]: value }),
-    };
-  }
+  const bindField = createFieldBinder(settings, onChange);
 
   function getTextFieldProps(name) {
     return {
-      ...getFieldProps(name),
+      ...bindField(name, strings[name]),
       parse: text => parseText(text, MAX_DETAIL_LENGTHS[name]),
       autoCorrect: false,
     };
@@ -66,7 +61,7 @@ export function BusinessDetailsFields({ settings, isValid, onChange }) {
             isOptional
             limits={NUMBER_LIMITS.proportionPct}
             hint={strings.taxPctHint}
-            {...getFieldProps('taxPct')}
+            {...bindField('taxPct', strings.taxPct)}
           />
         </FieldRow>
         {isValid && settings.taxPct !== null && (

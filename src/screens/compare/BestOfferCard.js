@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { estimateTextWidth } from '../../components/estimate-text-width';
 import { useAnnouncement } from '../../components/hooks/use-announcement';
 import { Icon } from '../../components/Icon';
 import { Fill, Row } from '../../components/Row';
@@ -15,10 +16,9 @@ import { selectCurrency } from '../../store/data-slice';
 import { joinDetails } from '../../strings/common';
 import { compareStrings } from '../../strings/compare';
 import { jobStrings } from '../../strings/job';
-import { colors, spacing } from '../../theme';
+import { colors, spacing, typography } from '../../theme';
 
 const MIN_SUMMARY_WIDTH = 150;
-const TITLE_DIGIT_WIDTH = 11;
 
 function OfferSummary({ offer, caption, color, captionColor, onApply }) {
   const { fontScale } = useWindowDimensions();
@@ -28,8 +28,10 @@ function OfferSummary({ offer, caption, color, captionColor, onApply }) {
   const summary = compareStrings.offerSummary(changes.quantity, totalText);
   // The button wraps below the summary before a long total has to break.
   const flexBasis =
-    Math.max(MIN_SUMMARY_WIDTH, totalText.length * TITLE_DIGIT_WIDTH) *
-    fontScale;
+    Math.max(
+      MIN_SUMMARY_WIDTH,
+      estimateTextWidth(totalText, typography.title.fontSize),
+    ) * fontScale;
   return (
     <Row style={styles.offer}>
       <View

@@ -88,7 +88,6 @@ export function ComparisonList() {
           <QuantityPager value={quantityWindow} onChange={setQuantityWindow} />
         )
       }
-      testID="comparison-list"
     />
   );
 }

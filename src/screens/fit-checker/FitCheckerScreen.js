@@ -56,7 +56,6 @@ export function FitCheckerScreen({ route }) {
     icon: 'image-edit-outline',
     label: fitCheckerStrings.replaceDesign,
     onPress: openPicker,
-    testID: 'replace-design-button',
   };
   const isDenied = importError?.code === 'permission-denied';
 

@@ -60,7 +60,6 @@ function RotateButton({ design }) {
       icon="crop-rotate"
       label={fitCheckerStrings.rotateSize}
       onPress={() => dispatch(editJob({ orientation }))}
-      testID="rotate-size-button"
     />
   );
 }

@@ -5,22 +5,23 @@ import { decodeStoredImage } from '../../drawing/decode-stored-image';
 import { createReportBlocks } from '../../drawing/report/report-blocks';
 import { selectToday } from '../../store/session-slice';
 import {
+  selectJobName,
   selectJobOptions,
   selectWorkingJob,
 } from '../../store/working-job-selectors';
 import { fitCheckerStrings } from '../../strings/fit-checker';
-import { getSideLabels, jobStrings } from '../../strings/job';
+import { getSideLabels } from '../../strings/job';
 
 /** Returns `{ isSharing, shareReport }` for the report image of `fit`. */
 export function useReportShare(fit) {
   const { images } = useServices();
   const { isSharing, shareDocument } = useDocumentShare();
-  const { name, productType, foldStyle } = useSelector(selectWorkingJob);
-  const { size, colorMode } = useSelector(selectJobOptions);
+  const { foldStyle } = useSelector(selectWorkingJob);
+  const { colorMode } = useSelector(selectJobOptions);
+  const jobName = useSelector(selectJobName);
   const date = useSelector(selectToday);
 
   async function shareReport() {
-    const jobName = name || jobStrings.getDefaultName(size, productType);
     const sideLabel =
       colorMode.sides === 2 ? getSideLabels(foldStyle)[fit.side] : null;
     const { previewUri } = fit.design;

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { Field } from '../../components/fields/Field';
+import { createFieldBinder } from '../../components/fields/field-binder';
 import { FieldFrame, FieldRow } from '../../components/fields/FieldFrame';
 import {
   LengthField,
@@ -28,7 +29,6 @@ import {
 } from '../../strings/options';
 import { priceListStrings as strings } from '../../strings/price-list';
 import { spacing } from '../../theme';
-import { createFieldBinder } from './field-binder';
 import { SegmentedField } from './SegmentedField';
 import { TintField } from './TintField';
 import { UnitsField } from './UnitsField';

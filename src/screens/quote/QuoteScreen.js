@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { useDocumentShare } from '../../components/hooks/use-document-share';
+import { NoPriceView } from '../../components/NoPriceView';
 import { PriceChangeNotice } from '../../components/PriceChangeNotice';
 import { RemovedOptionNotice } from '../../components/RemovedOptionNotice';
 import { Screen } from '../../components/Screen';
 import { selectPrice } from '../../store/working-job-selectors';
-import { jobStrings } from '../../strings/job';
 import { quoteStrings } from '../../strings/quote';
 import { QuoteLayout } from './QuoteLayout';
 import { QuoteOptionsCard } from './QuoteOptionsCard';
@@ -62,27 +60,18 @@ function QuoteView() {
   );
 }
 
-function NoPriceView() {
-  const navigation = useNavigation();
-  return (
-    <EmptyState
-      icon="book-open-page-variant-outline"
-      title={quoteStrings.noPriceTitle}
-      message={jobStrings.invalidPageCount}
-    >
-      <Button
-        label={jobStrings.correctPageCount}
-        onPress={() => navigation.navigate('Fold')}
-      />
-    </EmptyState>
-  );
-}
-
 export function QuoteScreen() {
   const hasPrice = useSelector(state => selectPrice(state) !== null);
   return (
     <Screen title={quoteStrings.title}>
-      {hasPrice ? <QuoteView /> : <NoPriceView />}
+      {hasPrice ? (
+        <QuoteView />
+      ) : (
+        <NoPriceView
+          icon="book-open-page-variant-outline"
+          title={quoteStrings.noPriceTitle}
+        />
+      )}
     </Screen>
   );
 }

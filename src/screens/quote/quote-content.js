@@ -10,8 +10,8 @@ import {
 import { getJobOptions, getTrimSize } from '../../domain/jobs/job-options';
 import { getExportTarget } from '../../domain/preflight/check-fit';
 import { getReadyDate } from '../../domain/schedule/get-ready-date';
+import { getJobName } from '../../store/job-names';
 import { joinDetails } from '../../strings/common';
-import { jobStrings } from '../../strings/job';
 import {
   quoteDocumentStrings as strings,
   quoteStrings,
@@ -61,8 +61,7 @@ export function getQuoteContent(
       settings.businessName && quoteStrings.title,
       formatDateWithYear(today),
     ),
-    jobName:
-      job.name || jobStrings.getDefaultName(options.size, job.productType),
+    jobName: getJobName(job, priceList),
     quantityLine: strings.describeRun(job),
     warning: priceList.isSample ? strings.sampleWarning : '',
     sections: [

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { ListCard } from '../../components/Card';
+import { createFieldBinder } from '../../components/fields/field-binder';
 import { LengthField, NumberField } from '../../components/fields/NumberField';
 import { Caption, Text } from '../../components/Text';
 import { NUMBER_LIMITS } from '../../domain/format/limits';
@@ -8,9 +9,11 @@ import { settingsStrings } from '../../strings/settings';
 import { spacing } from '../../theme';
 
 export function FitSettingsCard({ settings, onChange }) {
+  const bindField = createFieldBinder(settings, onChange);
+
   function getFieldProps(name, label, hint) {
     return {
-      label,
+      ...bindField(name, label),
       inlineLabel: (
         <>
           <Text>{label}</Text>
@@ -18,8 +21,6 @@ export function FitSettingsCard({ settings, onChange }) {
         </>
       ),
       limits: NUMBER_LIMITS[name],
-      value: settings[name],
-      onChange: value => onChange({ [name]: value }),
     };
   }
 

@@ -1,10 +1,10 @@
+import { createFieldBinder } from '../../../components/fields/field-binder';
 import { FieldRow } from '../../../components/fields/FieldFrame';
 import { PercentField } from '../../../components/fields/NumberField';
 import { NUMBER_LIMITS } from '../../../domain/format/limits';
 import { ADJUSTABLE_GROUPS } from '../../../domain/price-list/adjust-prices';
 import { describeFieldProblem } from '../../../strings/fields';
 import { shopPricingStrings as strings } from '../../../strings/shop-pricing';
-import { createFieldBinder } from '../field-binder';
 import { SegmentedField } from '../SegmentedField';
 
 // The direction is a control of its own, because a decimal pad has no minus key.

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import isEqual from 'fast-deep-equal';
 import { Button } from '../../../components/Button';
+import { createFieldBinder } from '../../../components/fields/field-binder';
 import { FormContext, useForm } from '../../../components/fields/use-form';
 import {
   BottomSheet,
@@ -9,7 +10,6 @@ import {
 } from '../../../components/overlays/BottomSheet';
 import { Caption } from '../../../components/Text';
 import { commonStrings } from '../../../strings/common';
-import { createFieldBinder } from '../field-binder';
 import { useDiscardConfirmation } from '../use-discard-confirmation';
 
 /**
