@@ -6,5 +6,5 @@ it.each([
   ['Full colour, two-sided', 2, ''],
   ['Black, 1 side', 1, ''],
 ])('describes "%s" on %d sides as "%s"', (label, sides, expected) => {
-  expect(optionStrings.sides({ label, sides })).toBe(expected);
+  expect(optionStrings.formatSides({ label, sides })).toBe(expected);
 });

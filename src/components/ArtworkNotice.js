@@ -19,7 +19,7 @@ function getNoticeContent({ frontStatus, backStatus }, fits) {
     return {
       ...missingFile,
       side: 'back',
-      message: strings.backMissing(backNoun),
+      message: strings.describeMissingBack(backNoun),
     };
   }
   if (croppedFit) {
@@ -34,7 +34,11 @@ function getNoticeContent({ frontStatus, backStatus }, fits) {
     return { ...noDesign, side: 'front', message: strings.sample };
   }
   return backFit && backStatus === 'none'
-    ? { ...noDesign, side: 'back', message: strings.blankSide(backNoun) }
+    ? {
+        ...noDesign,
+        side: 'back',
+        message: strings.describeBlankSide(backNoun),
+      }
     : null;
 }
 

@@ -22,7 +22,7 @@ export function FinishRow({ finish }) {
   return (
     <ToggleRow
       title={finish.label}
-      detail={optionStrings.finishRate(finish, currency)}
+      detail={optionStrings.formatFinishRate(finish, currency)}
       badge={!isOn && <PriceDifference changes={changes} />}
       isOn={isOn}
       onToggle={toggle}
@@ -37,7 +37,7 @@ export function FinishListButton({ finishes }) {
     <>
       <Button
         variant="link"
-        label={calculatorStrings.showAllFinishes(finishes.length)}
+        label={calculatorStrings.formatShowAllFinishesLabel(finishes.length)}
         onPress={() => setListOpen(true)}
       />
       {isListOpen && (

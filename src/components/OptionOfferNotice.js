@@ -10,7 +10,7 @@ export function OptionOfferNotice({ jobField, option, ...noticeProps }) {
   const changes = { [jobField]: option.id };
   const { differenceText } = useAlternativePrice(changes);
   const action = {
-    label: jobStrings.applyOption(option.label, differenceText),
+    label: jobStrings.formatApplyOptionLabel(option.label, differenceText),
     onPress: () => dispatch(editJob(changes)),
   };
   return <Notice {...noticeProps} actions={[action]} />;

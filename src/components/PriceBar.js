@@ -23,7 +23,7 @@ const BUTTON_WIDTH = 136;
 const MIN_ONE_LINE_DETAILS_WIDTH = 190;
 
 const selectReadyText = createSelector([selectReadyDate], readyDate =>
-  preventLineBreaks(jobStrings.readyOn(formatShortDate(readyDate))),
+  preventLineBreaks(jobStrings.formatReadyDate(formatShortDate(readyDate))),
 );
 
 function getTotalFontSize(totalText, width) {
@@ -51,7 +51,7 @@ function PriceDetails({ price, isStacked }) {
   if (!price) {
     return <Caption color="fail">{jobStrings.invalidPageCount}</Caption>;
   }
-  const unitPriceText = jobStrings.each(
+  const unitPriceText = jobStrings.formatUnitPrice(
     formatUnitPrice(price.unitPrice, currency),
   );
   return (

@@ -20,7 +20,7 @@ export function PriceChangeNotice() {
   if (!savedJob || !hasPriceChanged(savedJob, priceList)) {
     return null;
   }
-  const message = jobStrings.pricesChangedMessage(
+  const message = jobStrings.formatPricesChangedMessage(
     formatCachedTotal(savedJob),
     formatCachedTotal(refreshCachedTotal(savedJob, priceList)),
   );

@@ -1,6 +1,6 @@
 export const aboutStrings = {
   title: 'About and privacy',
-  version: version => `Print cost calculator · version ${version}`,
+  formatVersion: version => `Print cost calculator · version ${version}`,
   origin: 'A quoin (said “coin”) is the wedge that locks type into a press.',
   sections: [
     {

@@ -23,7 +23,7 @@ export const businessDetailsStrings = {
   taxLabelHint: 'Such as VAT or GST',
   taxPct: 'Tax rate',
   taxPctHint: 'Empty for no tax',
-  taxExample: (netAmount, grossAmount) =>
+  formatTaxExample: (netAmount, grossAmount) =>
     `Tax is added on quotes only. A job priced at ${netAmount} is quoted at ${grossAmount}.`,
   saved: 'Business details saved',
 };

@@ -10,11 +10,11 @@ export const calculatorStrings = {
   quantity: 'Quantity',
   exactQuantity: 'Exact quantity',
   quantityScale: ['1', '10', '100', '1k', '10k', '100k'],
-  showAllOptions: (label, value) => `${label}: ${value}. Show all`,
+  formatShowAllOptionsLabel: (label, value) => `${label}: ${value}. Show all`,
   finishes: 'Finishes',
-  showAllFinishes: count => `Show all ${count} finishes`,
+  formatShowAllFinishesLabel: count => `Show all ${count} finishes`,
   breakdown: 'Breakdown',
-  sheetNote: (pageFactor, sheetCount) =>
+  formatSheetNote: (pageFactor, sheetCount) =>
     `Rates apply per four-page sheet: ${formatCount(
       pageFactor,
       'sheet',

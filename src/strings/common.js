@@ -33,7 +33,7 @@ export const commonStrings = {
   selected: 'Selected',
   tryAgain: 'Try again',
   couldNotSave: 'Could not save',
-  noMatches: query => `Nothing matches “${query.trim()}”.`,
+  formatNoMatchesMessage: query => `Nothing matches “${query.trim()}”.`,
   unsavedTitle: 'Save your changes?',
   unsavedMessage: 'They will be lost if you leave without saving.',
 };

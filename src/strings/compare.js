@@ -14,7 +14,7 @@ export const compareStrings = {
   tooSoon: 'Too soon for any speed',
   constraintsHint: 'Set either one to find your best option.',
 
-  bestOffer({ budget, deadline }) {
+  formatBestOffer({ budget, deadline }) {
     if (budget === null) {
       return 'Cheapest way to be on time';
     }
@@ -22,7 +22,7 @@ export const compareStrings = {
       ? 'Most copies within budget'
       : 'Most copies within budget and on time';
   },
-  noFeasibleOffer(offers) {
+  formatNoFeasibleOffer(offers) {
     if (!offers.some(offer => offer.isLate)) {
       return 'Nothing fits this budget';
     }
@@ -30,7 +30,7 @@ export const compareStrings = {
       ? 'Nothing fits this budget and day'
       : 'Nothing is ready by that day';
   },
-  offerCondition({ isOverBudget, isLate }) {
+  formatOfferCondition({ isOverBudget, isLate }) {
     if (!isLate) {
       return 'With a larger budget';
     }
@@ -38,26 +38,29 @@ export const compareStrings = {
       ? 'With a larger budget and a later day'
       : 'With a later day';
   },
-  offerSummary: (quantity, total) => `${formatNumber(quantity)} for ${total}`,
+  formatOfferSummary: (quantity, total) =>
+    `${formatNumber(quantity)} for ${total}`,
   apply: 'Use',
-  applyOffer: (summary, tierLabel) => `Use ${summary}, ${tierLabel}`,
+  formatApplyOfferLabel: (summary, tierLabel) => `Use ${summary}, ${tierLabel}`,
   applied: 'In use',
 
   dimension: 'Compare by',
   dimensionLabels: { quantity: 'Quantity', paper: 'Paper', speed: 'Speed' },
-  discount: discountPct => `${formatPercent(discountPct)} off`,
+  formatDiscount: discountPct => `${formatPercent(discountPct)} off`,
   currentChoice: 'Your choice',
   samePrice: 'Same price',
   overBudget: 'Over budget',
   late: 'Late',
-  lateRows: (tierLabel, date) =>
+  describeLateRows: (tierLabel, date) =>
     `The prices below are for ${tierLabel}, which is not ready until ${date}.`,
   fewerCopies: 'Fewer copies',
   moreCopies: 'More copies',
   noPriceTitle: 'Nothing to compare yet',
 
-  savingTitle: quantity => `${jobStrings.copyCount(quantity)} cost less`,
-  savingMessage: (total, saving) =>
+  formatSavingTitle: quantity =>
+    `${jobStrings.formatCopyCount(quantity)} cost less`,
+  formatSavingMessage: (total, saving) =>
     `With the quantity discount they come to ${total}, which saves ${saving}.`,
-  applyQuantity: quantity => `Use ${jobStrings.copyCount(quantity)}`,
+  formatApplyQuantityLabel: quantity =>
+    `Use ${jobStrings.formatCopyCount(quantity)}`,
 };

@@ -78,6 +78,6 @@ export const designImportStrings = {
   couldNotOpenSettings:
     'Could not open settings. Find Quoin in your device’s Settings app.',
   missingTitle: 'Design file missing',
-  missingMessage: designName =>
+  formatMissingMessage: designName =>
     `“${designName}” is no longer stored on this device. Choose it again to check this job.`,
 };

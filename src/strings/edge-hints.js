@@ -31,13 +31,13 @@ function describeUncertainEdges(edges) {
 
 export const edgeHintStrings = {
   title: 'Edge hints',
-  badge: ({ status, hints }) =>
+  formatBadge: ({ status, hints }) =>
     ({
       clear: 'None found',
       found: `${hints.length} to check`,
       'cannot-tell': 'Cannot tell',
     }[status]),
-  summary: ({ status, reason, uncertainEdges }) =>
+  formatSummary: ({ status, reason, uncertainEdges }) =>
     ({
       checking: 'Checking the edges…',
       clear: 'No text or logos seen outside the safe line.',
@@ -49,12 +49,12 @@ export const edgeHintStrings = {
     'margin-content': edge => `Content near the ${edge} edge`,
     'blank-bleed': edge => `Blank bleed on the ${edge} edge`,
   },
-  hintDetail: ({ kind, areaCount, isBleedMissing }) =>
+  formatHintDetail: ({ kind, areaCount, isBleedMissing }) =>
     joinDetails(
       areaCount > 1 && `${areaCount} areas`,
       // Enlarging a design to fill the bleed moves its content outwards.
       isBleedMissing ? 'Add bleed, then check again' : FIXES_BY_KIND[kind],
     ),
   uncertainTitle: 'Cannot tell everywhere',
-  uncertainDetail: describeUncertainEdges,
+  formatUncertainDetail: describeUncertainEdges,
 };

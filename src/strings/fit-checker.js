@@ -36,17 +36,17 @@ export const fitCheckerStrings = {
   unchecked: 'Unchecked',
   failed: 'Failed',
   passed: 'Passed',
-  warningCount: count => formatCount(count, 'warning'),
+  formatWarningCount: count => formatCount(count, 'warning'),
 
   side: 'Side',
   chooseDesign: 'Choose design',
   replaceDesign: 'Replace design',
   readingDesign: 'Reading your design…',
-  exportAt: pixelSize => `Export at ${formatPixelSize(pixelSize)}`,
-  exportFormat: dpi => `PNG or JPEG, ${dpi} DPI, without crop marks`,
+  formatExportTitle: pixelSize => `Export at ${formatPixelSize(pixelSize)}`,
+  formatExportFormat: dpi => `PNG or JPEG, ${dpi} DPI, without crop marks`,
   bleedSize: 'With bleed',
   bleedHelp: 'Run backgrounds out to this edge',
-  trimSize: sizeLabel => `Trimmed to ${sizeLabel}`,
+  formatTrimSize: sizeLabel => `Trimmed to ${sizeLabel}`,
   trimHelp: 'Where the sheet is cut',
   safeArea: 'Safe area',
   safeHelp: 'Keep text and logos inside',
@@ -68,21 +68,21 @@ export const fitCheckerStrings = {
   notAttached: 'Not attached yet',
   removeDesign: 'Remove design',
   removeTitle: 'Remove this design?',
-  removeMessage: designName =>
+  formatRemoveMessage: designName =>
     `“${designName}” comes off this job. The original stays in your photo library.`,
   remove: 'Remove',
 
   saveReport: 'Save report image',
   saveReportShort: 'Save report',
   reportHeading: 'Fit check report',
-  reportTitle: (jobName, sideLabel) =>
+  formatReportTitle: (jobName, sideLabel) =>
     joinDetails(jobName, sideLabel, 'fit check'),
   reportSize: 'Size',
   reportSide: 'Side',
   reportFile: 'File',
   reportPixels: 'Pixels',
   reportFailed: 'Needs fixing before it is printed',
-  reportWarned: count =>
+  formatWarningSummary: count =>
     `${formatCount(count, 'warning')} to review before printing`,
   reportPassed: 'Passes all four checks',
   reportFootnote:

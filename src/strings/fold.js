@@ -79,7 +79,7 @@ export const foldStrings = {
   playOpening: 'Play opening',
   pause: 'Pause',
   scrubber: 'Open to closed',
-  closedPct: valuePct => `${valuePct}% closed`,
+  formatClosedPercent: valuePct => `${valuePct}% closed`,
   flatHint: 'Choose a fold or a binding below to see it open and close.',
   dragHint: 'Drag to turn',
   side: 'Side shown',
@@ -96,7 +96,7 @@ export const foldStrings = {
       ? jobStrings.invalidPageCount
       : describeFieldProblem(problem),
   describeAdvice: ({ code, limit }) => ADVICE_BY_CODE[code](limit),
-  switchTo: foldStyle =>
+  formatSwitchLabel: foldStyle =>
     `Switch to ${FOLD_STYLE_LABELS[foldStyle].toLowerCase()}`,
   orientation: 'Orientation',
   orientationLabels: { portrait: 'Portrait', landscape: 'Landscape' },
@@ -105,26 +105,27 @@ export const foldStrings = {
   finishedSize: 'Finished size',
   spine: 'Spine',
   thickness: 'Thickness',
-  thicknessDetail: paper => `Estimate for ${paper.label}`,
-  size: formatSize,
-  estimatedSize: (size, units) => `about ${formatSize(size, units, 1)}`,
-  estimate: formatEstimate,
+  formatThicknessDetail: paper => `Estimate for ${paper.label}`,
+  formatSize,
+  formatEstimatedSize: (size, units) => `about ${formatSize(size, units, 1)}`,
+  formatEstimate,
   panelsHeading: { front: 'Outside panels', back: 'Inside panels' },
-  panelLength: (lengthMm, units) =>
+  formatPanelLength: (lengthMm, units) =>
     formatLength(roundLength(lengthMm, units), units),
-  pageNumber: pageNumber => `Page ${pageNumber}`,
+  formatPageNumber: pageNumber => `Page ${pageNumber}`,
   leftPage: 'Left page',
   rightPage: 'Right page',
   flatBack: 'Back',
-  blankNote: isTwoSided => (isTwoSided ? 'No design yet' : 'Not printed'),
-  panelLengths: (panels, units) =>
+  formatBlankNote: isTwoSided => (isTwoSided ? 'No design yet' : 'Not printed'),
+  formatPanelLengths: (panels, units) =>
     `${panels
       .map(({ lengthMm }) =>
         formatNumber(convertLength(roundLength(lengthMm, units), units)),
       )
       .join(' + ')} ${units}`,
-  foldsTo: sizeText => `folds to ${sizeText}`,
-  spineEstimate: (spineMm, units) => `spine ${formatEstimate(spineMm, units)}`,
+  formatFoldedSize: sizeText => `folds to ${sizeText}`,
+  formatSpineEstimate: (spineMm, units) =>
+    `spine ${formatEstimate(spineMm, units)}`,
   describePreview: (foldStyle, sideLabel, summary) =>
     `${
       FOLD_STYLE_LABELS[foldStyle]

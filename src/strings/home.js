@@ -24,7 +24,7 @@ function describeFormat(job, size) {
     return size?.label;
   }
   const construction = isBoundStyle(job.foldStyle)
-    ? jobStrings.pageCount(job.pageCount)
+    ? jobStrings.formatPageCount(job.pageCount)
     : FOLD_STYLE_LABELS[job.foldStyle];
   return `${size.label}, ${construction}`;
 }
@@ -51,22 +51,22 @@ export const homeStrings = {
     joinDetails(
       PRODUCT_TYPE_LABELS[job.productType],
       describeFormat(job, size),
-      preventLineBreaks(jobStrings.copyCount(job.quantity)),
+      preventLineBreaks(jobStrings.formatCopyCount(job.quantity)),
     ),
-  moreActions: name => `More actions for ${name}`,
+  formatMoreActionsLabel: name => `More actions for ${name}`,
   missingPrices: 'Needs the price list',
   missingPricesMessage: 'Complete and save the price list to open this job.',
   duplicated: 'Job duplicated',
   deleted: 'Job deleted',
-  duplicateTitle: name => `Duplicate “${name}”?`,
+  formatDuplicateTitle: name => `Duplicate “${name}”?`,
   duplicateMessage: 'The copy starts as a draft, at today’s prices.',
-  deleteTitle: name => `Delete “${name}”?`,
+  formatDeleteTitle: name => `Delete “${name}”?`,
   deleteMessage:
     'The job goes, with its designs and fit reports. This cannot be undone.',
   deleteJob: 'Delete job',
   duplicateJob: 'Duplicate job',
   unreadableTitle: 'Some data could not be read',
-  unreadableMessage: tableNames =>
+  formatUnreadableMessage: tableNames =>
     `Affected: ${formatList(
       tableNames.map(name => TABLE_LABELS[name]),
     )}. Everything else has loaded, and a copy of the damaged data is kept.`,
@@ -74,11 +74,11 @@ export const homeStrings = {
   discardUnreadableTitle: 'Discard unreadable data?',
   discardUnreadableMessage:
     'The damaged copy is deleted for good, with any design that only it used. Everything that loaded is kept.',
-  unsavedJob: name =>
+  describeUnsavedJob: name =>
     name ? `Unsaved changes to “${name}”` : 'Unsaved changes to a new job',
   unsavedPriceList: 'Unsaved changes to your price list',
   continueEditing: 'Continue editing',
   discardEdits: 'Discard changes',
   discardEditsTitle: 'Discard changes?',
-  discardEditsMessage: description => `${description} will be lost.`,
+  formatDiscardEditsMessage: description => `${description} will be lost.`,
 };

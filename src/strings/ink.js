@@ -72,11 +72,11 @@ const BLACK_QUALITY_NOTES = {
 export const inkStrings = {
   title: 'Ink coverage',
   toolLabel: 'Ink',
-  surcharge: surchargePct =>
+  formatSurcharge: surchargePct =>
     surchargePct === 0
       ? 'No ink surcharge'
       : `${formatPercent(surchargePct)} ink surcharge`,
-  swatchCaption: paper => `On ${paper.label}`,
+  formatSwatchCaption: paper => `On ${paper.label}`,
   describeSwatch({ paper, inkTier, colorMode }) {
     const dots = colorMode.isBlackOnly ? 'black dots' : 'print dots';
     const coverage = formatPercent(inkTier.coveragePct);
@@ -92,14 +92,14 @@ export const inkStrings = {
   estimateTitle: 'Estimated from your design',
   estimating: 'Measuring the ink…',
   unreadableTitle: 'Could not read image',
-  unreadableMessage: sideNoun =>
+  formatUnreadableMessage: sideNoun =>
     `The ${sideNoun} design is missing or damaged. Choose it again to estimate its ink.`,
-  coverage: coveragePct => `About ${formatPercent(coveragePct)} coverage`,
+  formatCoverage: coveragePct => `About ${formatPercent(coveragePct)} coverage`,
   coverageScale: 'Solid black is about 100%',
-  matchesLevel: level => `Matches ${INK_LEVEL_LABELS[level]}`,
-  suggestsLevel: level => `Suggests ${INK_LEVEL_LABELS[level]}`,
-  acceptLevel: (level, differenceText) =>
-    jobStrings.applyOption(INK_LEVEL_LABELS[level], differenceText),
+  describeMatchingLevel: level => `Matches ${INK_LEVEL_LABELS[level]}`,
+  describeSuggestedLevel: level => `Suggests ${INK_LEVEL_LABELS[level]}`,
+  formatAcceptLevelLabel: (level, differenceText) =>
+    jobStrings.formatApplyOptionLabel(INK_LEVEL_LABELS[level], differenceText),
   /** `sideNouns` holds getSideNoun of each side that has a design. */
   describeBasis(colorMode, sideNouns) {
     const assumption = colorMode.isBlackOnly

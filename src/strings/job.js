@@ -66,17 +66,17 @@ export const jobStrings = {
   pricesChanged: 'Prices changed',
   samplePrices: 'Sample prices',
   total: 'Total',
-  copyCount: quantity => formatCount(quantity, 'copy', 'copies'),
-  pageCount: pageCount => formatCount(pageCount, 'page'),
-  each: amount => `${amount} each`,
-  readyOn: date => `ready ${date}`,
-  pricesChangedMessage: (savedTotal, liveTotal) =>
+  formatCopyCount: quantity => formatCount(quantity, 'copy', 'copies'),
+  formatPageCount: pageCount => formatCount(pageCount, 'page'),
+  formatUnitPrice: amount => `${amount} each`,
+  formatReadyDate: date => `ready ${date}`,
+  formatPricesChangedMessage: (savedTotal, liveTotal) =>
     `This job was saved at ${savedTotal}. Today’s price list gives ${liveTotal}.`,
   describeOneSided: foldStyle =>
     isBoundStyle(foldStyle)
       ? 'This price is for one side of each sheet, so half the pages are blank.'
       : 'This price is for one side, so the inside is blank.',
-  applyOption: (label, differenceText) =>
+  formatApplyOptionLabel: (label, differenceText) =>
     differenceText ? `Use ${label} (${differenceText})` : `Use ${label}`,
   getDefaultName: (size, productType) =>
     PRODUCT_NOUN_SUFFIX.test(size.label)

@@ -29,24 +29,26 @@ export const materialStrings = {
   loading: 'Loading your design',
   showCloseUp: 'Show close-up',
   showWholeSheet: 'Show whole sheet',
-  showSide: sideNoun => `Show ${sideNoun}`,
-  blankSide: sideLabel => `${sideLabel}, no design yet`,
-  exampleCaption: kinds => `Example ${formatExamples(kinds)}`,
+  formatShowSideLabel: sideNoun => `Show ${sideNoun}`,
+  describeBlankSide: sideLabel => `${sideLabel}, no design yet`,
+  formatExampleCaption: kinds => `Example ${formatExamples(kinds)}`,
   describeSheet: ({ sideText, isCloseUp, sizeText, paper, finishes }) =>
     [
       isCloseUp ? `${sideText}, close-up` : sideText,
       `${sizeText} on ${paper.label}`,
-      `${optionStrings.weight(paper)}, ${paper.coating}, ${paper.texture}`,
+      `${optionStrings.formatWeight(paper)}, ${paper.coating}, ${
+        paper.texture
+      }`,
       finishes.length > 0 ? formatFinishes(finishes) : 'No finishes',
     ].join('. '),
   paper: 'Paper',
-  thickness: lengthText => preventLineBreaks(`about ${lengthText} thick`),
-  showAllPapers: count => `Show all ${count} papers`,
-  exampleNote: kinds =>
+  formatThickness: lengthText => preventLineBreaks(`about ${lengthText} thick`),
+  formatShowAllPapersLabel: count => `Show all ${count} papers`,
+  formatExampleNote: kinds =>
     `The ${formatExamples(
       kinds,
     )} pattern is an example. Your printer will need a separate file that marks where yours goes.`,
-  undrawnNote: finishes =>
+  formatUndrawnNote: finishes =>
     `In the price but not in the picture: ${formatFinishes(finishes)}.`,
   disclaimer:
     'Previews are not colour-managed, and texture and thickness are enlarged so that you can see them. Ask your printer for a proof or a paper sample.',

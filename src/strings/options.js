@@ -39,29 +39,33 @@ export const blackOnlyStrings = {
 
 /** Descriptions of price-list options that several screens show. */
 export const optionStrings = {
-  weight: paper => `${paper.weightGsm} gsm`,
-  paper: paper =>
-    joinDetails(optionStrings.weight(paper), paper.coating, paper.texture),
+  formatWeight: paper => `${paper.weightGsm} gsm`,
+  describePaper: paper =>
+    joinDetails(
+      optionStrings.formatWeight(paper),
+      paper.coating,
+      paper.texture,
+    ),
   /** Is empty for a label such as "Black, two-sided", which already says it. */
-  sides({ label, sides }) {
+  formatSides({ label, sides }) {
     if (/\bside[ds]?\b/i.test(label)) {
       return '';
     }
     return sides === 2 ? 'both sides' : 'one side';
   },
-  days: tier =>
+  formatDays: tier =>
     tier.businessDays === 0
       ? 'Same day'
       : formatCount(tier.businessDays, 'day'),
-  businessDays: tier =>
+  formatBusinessDays: tier =>
     tier.businessDays === 0
       ? 'same business day'
       : formatCount(tier.businessDays, 'business day'),
-  surcharge: tier =>
+  formatSurcharge: tier =>
     tier.surchargePct === 0
       ? 'no surcharge'
       : `+${formatPercent(tier.surchargePct)}`,
-  finishRate({ perUnit, flatFee, isPerCopy }, currency) {
+  formatFinishRate({ perUnit, flatFee, isPerCopy }, currency) {
     const rate = `${formatRate(perUnit, currency)} a ${
       isPerCopy ? 'copy' : 'sheet'
     }`;

@@ -56,18 +56,20 @@ export const priceListStrings = {
   currencyNote: 'Changing the currency does not convert your prices.',
   setupFee: 'Setup fee per job',
   add: 'Add',
-  addOption: group => `Add ${GROUP_STRINGS[group].noun}`,
-  editOption: group => `Edit ${GROUP_STRINGS[group].noun}`,
-  groupFull: maxCount =>
+  formatAddOptionLabel: group => `Add ${GROUP_STRINGS[group].noun}`,
+  formatEditOptionLabel: group => `Edit ${GROUP_STRINGS[group].noun}`,
+  formatGroupFullMessage: maxCount =>
     `A group holds at most ${maxCount} options. Delete one to add another.`,
   required: 'Needed',
-  reorder: group => `Reorder ${GROUP_STRINGS[group].title.toLowerCase()}`,
+  formatReorderLabel: group =>
+    `Reorder ${GROUP_STRINGS[group].title.toLowerCase()}`,
   finishReordering: 'Finish reordering',
-  moveToTop: label => `Move ${label} to the top`,
-  moveUp: label => `Move ${label} up`,
-  moveDown: label => `Move ${label} down`,
-  coverageLimit: coveragePct => `Up to ${formatPercent(coveragePct)} coverage`,
-  missingGroups: groups =>
+  formatMoveToTopLabel: label => `Move ${label} to the top`,
+  formatMoveUpLabel: label => `Move ${label} up`,
+  formatMoveDownLabel: label => `Move ${label} down`,
+  formatCoverageLimit: coveragePct =>
+    `Up to ${formatPercent(coveragePct)} coverage`,
+  formatMissingGroupsMessage: groups =>
     `Add at least one ${formatList(
       groups.map(group => GROUP_STRINGS[group].noun),
     )} to save.`,
@@ -117,11 +119,11 @@ export const priceListStrings = {
   surcharge: 'Surcharge',
   businessDays: 'Business days',
   saveAndAddAnother: 'Save and add another',
-  added: label => `${label} added`,
+  formatAddedMessage: label => `${label} added`,
   discardOptionTitle: 'Discard what you entered?',
-  deleteOption: group => `Delete ${GROUP_STRINGS[group].noun}`,
-  deleteOptionTitle: label => `Delete “${label}”?`,
-  deleteOptionMessage: (group, jobCount) =>
+  formatDeleteOptionLabel: group => `Delete ${GROUP_STRINGS[group].noun}`,
+  formatDeleteOptionTitle: label => `Delete “${label}”?`,
+  formatDeleteOptionMessage: (group, jobCount) =>
     jobCount === 0
       ? 'No job uses it.'
       : `${formatCount(

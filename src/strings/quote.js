@@ -42,29 +42,29 @@ export const quoteDocumentStrings = {
   turnaround: 'Turnaround',
   breakdown: 'Cost breakdown',
   price: 'Price',
-  finishes: count => (count === 1 ? 'Finish' : 'Finishes'),
-  otherQuantities: hasTax =>
+  formatFinishes: count => (count === 1 ? 'Finish' : 'Finishes'),
+  formatOtherQuantities: hasTax =>
     hasTax ? 'Other quantities, including tax' : 'Other quantities',
-  unitPrice: (amount, hasTax) =>
-    jobStrings.each(amount) + (hasTax ? ', including tax' : ''),
+  formatUnitPrice: (amount, hasTax) =>
+    jobStrings.formatUnitPrice(amount) + (hasTax ? ', including tax' : ''),
   describeRun: ({ quantity, productType }) =>
     productType === 'custom'
-      ? jobStrings.copyCount(quantity)
+      ? jobStrings.formatCopyCount(quantity)
       : formatCount(quantity, productType),
   describeSize: (size, dimensions) => appendDetail(size.label, dimensions),
   describeTurnaround: tier =>
-    appendDetail(tier.label, optionStrings.businessDays(tier)),
+    appendDetail(tier.label, optionStrings.formatBusinessDays(tier)),
   // Labels such as "Silk 170" and "Black, two-sided" already give the detail.
   describePaper: paper =>
     paper.label.split(/\D+/).includes(String(paper.weightGsm))
       ? paper.label
-      : appendDetail(paper.label, optionStrings.weight(paper)),
+      : appendDetail(paper.label, optionStrings.formatWeight(paper)),
   describeColorMode: colorMode =>
-    optionStrings.sides(colorMode) === ''
+    optionStrings.formatSides(colorMode) === ''
       ? colorMode.label
-      : appendDetail(colorMode.label, optionStrings.sides(colorMode)),
-  readyNote: date => `Expected ready ${date} if ordered today.`,
-  artworkNote: ({ scope, pixelSize, dimensions, dpi, bleed }) =>
+      : appendDetail(colorMode.label, optionStrings.formatSides(colorMode)),
+  formatReadyNote: date => `Expected ready ${date} if ordered today.`,
+  formatArtworkNote: ({ scope, pixelSize, dimensions, dpi, bleed }) =>
     `${ARTWORK_LABELS[scope]}: ${pixelSize.widthPx} × ${pixelSize.heightPx} px ` +
     `(${dimensions} at ${dpi} DPI), ` +
     (bleed ? `including ${bleed} bleed.` : 'with no bleed.'),

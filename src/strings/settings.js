@@ -14,7 +14,8 @@ export const settingsStrings = {
   minDpiHint: `Below ${FAILING_BELOW_DPI} always fails`,
   dpi: 'DPI',
   saved: 'Settings saved',
-  demotionTitle: jobCount => `Return ${formatCount(jobCount, 'job')} to draft?`,
+  formatDemotionTitle: jobCount =>
+    `Return ${formatCount(jobCount, 'job')} to draft?`,
   demotionMessage:
     'Checked and ready jobs that this change affects will need a re-check.',
   demotionAction: 'Save anyway',
@@ -30,7 +31,7 @@ export const settingsStrings = {
       hasPriceList ? 'your price list' : 'your settings',
     ]),
   deleteAllTitle: 'Delete all data?',
-  deleteAllMessage: contents =>
+  formatDeleteAllMessage: contents =>
     `This removes ${contents} from this device, and Quoin starts afresh. It cannot be undone.`,
   deleteAllAction: 'Delete everything',
   deletedAll: 'All data deleted',

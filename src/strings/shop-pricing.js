@@ -15,7 +15,12 @@ export const shopPricingStrings = {
   title: 'More pricing',
   shortTitle: 'More',
   none: 'None',
-  summary: ({ quantityDiscounts, foldCharges, minimumCharge, currency }) =>
+  formatSummary: ({
+    quantityDiscounts,
+    foldCharges,
+    minimumCharge,
+    currency,
+  }) =>
     joinDetails(
       quantityDiscounts.length > 0 &&
         formatCount(quantityDiscounts.length, 'discount'),
@@ -30,18 +35,18 @@ export const shopPricingStrings = {
   editDiscount: 'Edit quantity discount',
   discountNote:
     'It comes off everything charged per sheet or copy, not flat fees or setup. Only the highest step reached applies.',
-  discountTitle: ({ minQuantity }) =>
-    `From ${jobStrings.copyCount(minQuantity)}`,
-  discountValue: ({ discountPct }) => `−${formatPercent(discountPct)}`,
+  formatDiscountTitle: ({ minQuantity }) =>
+    `From ${jobStrings.formatCopyCount(minQuantity)}`,
+  formatDiscountValue: ({ discountPct }) => `−${formatPercent(discountPct)}`,
   minQuantity: 'From quantity',
   discount: 'Discount',
-  duplicateQuantity: quantity =>
-    `Another discount starts at ${jobStrings.copyCount(quantity)}.`,
-  discountsFull: maxCount =>
+  formatDuplicateQuantityMessage: quantity =>
+    `Another discount starts at ${jobStrings.formatCopyCount(quantity)}.`,
+  formatDiscountsFullMessage: maxCount =>
     `A price list holds at most ${maxCount} discounts.`,
   deleteDiscount: 'Delete discount',
-  deleteDiscountTitle: ({ minQuantity }) =>
-    `Delete the discount from ${jobStrings.copyCount(minQuantity)}?`,
+  formatDeleteDiscountTitle: ({ minQuantity }) =>
+    `Delete the discount from ${jobStrings.formatCopyCount(minQuantity)}?`,
 
   foldCharges: 'Fold and binding charges',
   noCharge: 'No charge',
@@ -54,7 +59,7 @@ export const shopPricingStrings = {
     'A smaller job is raised to this amount before any turnaround surcharge. Leave it empty for no minimum.',
 
   perCopyFinishes: 'Finishes charged per copy',
-  perCopyCount: (perCopyCount, finishCount) =>
+  formatPerCopyCount: (perCopyCount, finishCount) =>
     `${perCopyCount} of ${formatCount(finishCount, 'finish', 'finishes')}`,
 
   adjustPrices: 'Raise or lower prices',
@@ -71,21 +76,22 @@ export const shopPricingStrings = {
   percentage: 'Percentage',
   signedPercentage: 'Leave out the minus sign and choose Lower.',
   preview: 'Preview',
-  previousPrice: price => `Was ${price}`,
+  formatPreviousPrice: price => `Was ${price}`,
   adjustmentErrors: {
     'empty-group': () => 'This group has no prices yet.',
     'negative-price': () => 'Prices can be lowered by at most 100%.',
     'price-too-high': ({ record, limit }, currency) =>
-      `“${shopPricingStrings.recordTitle(
+      `“${shopPricingStrings.formatRecordTitle(
         record,
       )}” would cost more than ${formatRate(
         limit,
         currency,
       )}, the highest price allowed.`,
   },
-  recordTitle: record => record.label ?? FOLD_STYLE_LABELS[record.foldStyle],
+  formatRecordTitle: record =>
+    record.label ?? FOLD_STYLE_LABELS[record.foldStyle],
   apply: 'Apply',
-  adjusted: (group, changePct) =>
+  formatAdjustedMessage: (group, changePct) =>
     `${ADJUSTED_PRICE_NAMES[group]} ${
       changePct < 0 ? 'lowered' : 'raised'
     } by ${formatPercent(Math.abs(changePct))}`,

@@ -4,19 +4,19 @@ import { formatCount } from './common';
 
 export const turnaroundStrings = {
   title: 'Turnaround',
-  readyIn: dayCount =>
+  formatLeadTime: dayCount =>
     dayCount === 0
       ? 'Ready today'
       : `Ready in ${formatCount(dayCount, 'calendar day')}, on`,
   businessDaysOnly: 'Business days only',
   holidayNote: '· allow for holidays',
-  weekday: date => moment.utc(date).format('ddd'),
-  dayOfMonth: date => moment.utc(date).format('D'),
-  weeksLater: (startDate, endDate) =>
+  formatWeekday: date => moment.utc(date).format('ddd'),
+  formatDayOfMonth: date => moment.utc(date).format('D'),
+  formatOmittedWeeks: (startDate, endDate) =>
     `${moment.utc(endDate).diff(moment.utc(startDate), 'weeks')} weeks later`,
   describeSchedule: (today, readyDate) =>
     `Ordered ${today}, ready ${readyDate}. Saturdays and Sundays are skipped.`,
-  surcharge: surchargePct =>
+  formatSurcharge: surchargePct =>
     surchargePct === 0
       ? 'No surcharge'
       : `${formatPercent(surchargePct)} surcharge`,

@@ -70,7 +70,7 @@ export function ListSheet({
           ItemSeparatorComponent={Divider}
           ListEmptyComponent={
             <Text color="textSecondary" isCentered style={styles.emptyMessage}>
-              {commonStrings.noMatches(query)}
+              {commonStrings.formatNoMatchesMessage(query)}
             </Text>
           }
         />

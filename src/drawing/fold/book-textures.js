@@ -75,7 +75,7 @@ function drawBackCover(context, { isSample, isTwoSided }) {
   } else {
     drawBlankPage(context, {
       ...page,
-      details: [foldStrings.blankNote(isTwoSided)],
+      details: [foldStrings.formatBlankNote(isTwoSided)],
     });
   }
 }

@@ -52,7 +52,7 @@ function drawSamplePanels(context, piece, side) {
   for (const page of panels.filter(panel => !isCover(panel))) {
     const title =
       page.role === 'inside'
-        ? foldStrings.pageNumber(page.pageNumber)
+        ? foldStrings.formatPageNumber(page.pageNumber)
         : PANEL_LABELS[page.role];
     drawLayoutPage(context, { ...page, title, isSample: true });
   }
@@ -71,7 +71,7 @@ function drawBlankBack(context, piece, note) {
   for (const panel of getPanelsWithRects(rect, piece, 'back')) {
     drawBlankPage(context, {
       rect: panel.rect,
-      title: foldStrings.pageNumber(panel.pageNumber),
+      title: foldStrings.formatPageNumber(panel.pageNumber),
       details: [PANEL_LABELS[panel.role], note],
     });
   }
@@ -92,7 +92,7 @@ function createSideTexture({ piece, print, fontSet }, side) {
       drawSamplePanels(context, piece, side),
     );
   }
-  const note = foldStrings.blankNote(print.isTwoSided);
+  const note = foldStrings.formatBlankNote(print.isTwoSided);
   return print[side]
     ? createTexture(print[side], options)
     : renderTexture(options, context => drawBlankBack(context, piece, note));

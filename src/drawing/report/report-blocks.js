@@ -49,7 +49,7 @@ function getSummary(result) {
   }
   const warningCount = countWarnings(result);
   return warningCount > 0
-    ? { verdict: 'warn', text: strings.reportWarned(warningCount) }
+    ? { verdict: 'warn', text: strings.formatWarningSummary(warningCount) }
     : { verdict: 'pass', text: strings.reportPassed };
 }
 

@@ -19,7 +19,7 @@ export function AboutScreen() {
           <Heading variant="total" isCentered>
             {commonStrings.appName}
           </Heading>
-          <Text isCentered>{aboutStrings.version(version)}</Text>
+          <Text isCentered>{aboutStrings.formatVersion(version)}</Text>
           <Caption isCentered style={styles.origin}>
             {aboutStrings.origin}
           </Caption>

@@ -20,7 +20,7 @@ const EXAMPLE_AMOUNT = Big(100);
 function TaxExample({ taxPct }) {
   const currency = useSelector(selectCurrency);
   const { grossAmount } = addTax(EXAMPLE_AMOUNT, { taxPct, currency });
-  const message = strings.taxExample(
+  const message = strings.formatTaxExample(
     formatMoney(EXAMPLE_AMOUNT, currency),
     formatMoney(grossAmount, currency),
   );

@@ -85,7 +85,10 @@ export function BreakdownCard() {
       </Row>
       {isBoundStyle(job.foldStyle) && (
         <Caption>
-          {calculatorStrings.sheetNote(pageFactor, pageFactor * job.quantity)}
+          {calculatorStrings.formatSheetNote(
+            pageFactor,
+            pageFactor * job.quantity,
+          )}
         </Caption>
       )}
     </Card>

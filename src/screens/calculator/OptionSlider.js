@@ -48,7 +48,7 @@ export function OptionSlider({ group, label, describeOption, testID }) {
   return (
     <View>
       <Touchable
-        aria-label={calculatorStrings.showAllOptions(
+        aria-label={calculatorStrings.formatShowAllOptionsLabel(
           label,
           selectedOption.label,
         )}

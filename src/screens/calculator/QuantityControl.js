@@ -58,7 +58,7 @@ export function QuantityControl() {
       <View style={styles.slider}>
         <Slider
           label={calculatorStrings.quantity}
-          valueText={jobStrings.copyCount(quantity)}
+          valueText={jobStrings.formatCopyCount(quantity)}
           stopCount={QUANTITY_STEPS.length}
           index={getQuantityStepIndex(quantity)}
           onChange={index => setQuantity(QUANTITY_STEPS[index])}

@@ -18,14 +18,14 @@ export function QuantitySavingNotice() {
   return (
     <Notice
       tone="pass"
-      title={compareStrings.savingTitle(quantity)}
-      message={compareStrings.savingMessage(
+      title={compareStrings.formatSavingTitle(quantity)}
+      message={compareStrings.formatSavingMessage(
         formatMoney(total, currency),
         formatMoney(saving, currency),
       )}
       actions={[
         {
-          label: compareStrings.applyQuantity(quantity),
+          label: compareStrings.formatApplyQuantityLabel(quantity),
           onPress: () => dispatch(editJob({ quantity })),
         },
       ]}

@@ -27,13 +27,13 @@ export function SlidersCard() {
       <OptionSlider
         group="papers"
         label={calculatorStrings.paper}
-        describeOption={optionStrings.weight}
+        describeOption={optionStrings.formatWeight}
         testID="paper-slider"
       />
       <OptionSlider
         group="colorModes"
         label={calculatorStrings.color}
-        describeOption={optionStrings.sides}
+        describeOption={optionStrings.formatSides}
         testID="color-slider"
       />
       <QuantityControl />

@@ -25,7 +25,10 @@ function OfferSummary({ offer, caption, color, captionColor, onApply }) {
   const currency = useSelector(selectCurrency);
   const { changes, price, tier, readyDate } = offer;
   const totalText = formatMoney(price.total, currency);
-  const summary = compareStrings.offerSummary(changes.quantity, totalText);
+  const summary = compareStrings.formatOfferSummary(
+    changes.quantity,
+    totalText,
+  );
   // The button wraps below the summary before a long total has to break.
   const flexBasis =
     Math.max(
@@ -46,7 +49,7 @@ function OfferSummary({ offer, caption, color, captionColor, onApply }) {
         <Caption color={captionColor}>
           {joinDetails(
             tier.label,
-            jobStrings.readyOn(formatShortDate(readyDate)),
+            jobStrings.formatReadyDate(formatShortDate(readyDate)),
           )}
         </Caption>
       </View>
@@ -55,7 +58,7 @@ function OfferSummary({ offer, caption, color, captionColor, onApply }) {
       ) : (
         <Button
           label={compareStrings.apply}
-          aria-label={compareStrings.applyOffer(summary, tier.label)}
+          aria-label={compareStrings.formatApplyOfferLabel(summary, tier.label)}
           variant="secondary"
           onPress={() => onApply(offer)}
         />
@@ -66,14 +69,14 @@ function OfferSummary({ offer, caption, color, captionColor, onApply }) {
 
 function describeOffers(offers, comparison) {
   if (!isFeasibleOffer(offers[0])) {
-    return compareStrings.noFeasibleOffer(offers);
+    return compareStrings.formatNoFeasibleOffer(offers);
   }
   const { changes, price } = offers[0];
-  const summary = compareStrings.offerSummary(
+  const summary = compareStrings.formatOfferSummary(
     changes.quantity,
     formatMoney(price.total, comparison.priceList.currency),
   );
-  return `${compareStrings.bestOffer(comparison)}: ${summary}`;
+  return `${compareStrings.formatBestOffer(comparison)}: ${summary}`;
 }
 
 /**
@@ -96,7 +99,7 @@ export function BestOfferCard({ comparison, onApply }) {
       <Card style={[styles.card, styles.feasible]}>
         <OfferSummary
           offer={offers[0]}
-          caption={compareStrings.bestOffer(comparison)}
+          caption={compareStrings.formatBestOffer(comparison)}
           color="onPrimary"
           captionColor="onPrimarySecondary"
           onApply={onApply}
@@ -110,7 +113,7 @@ export function BestOfferCard({ comparison, onApply }) {
         <Icon name="alert-outline" size={20} color="warn" />
         <Fill>
           <Heading color="warn">
-            {compareStrings.noFeasibleOffer(offers)}
+            {compareStrings.formatNoFeasibleOffer(offers)}
           </Heading>
         </Fill>
       </Row>
@@ -118,7 +121,7 @@ export function BestOfferCard({ comparison, onApply }) {
         <OfferSummary
           key={offer.tier.id}
           offer={offer}
-          caption={compareStrings.offerCondition(offer)}
+          caption={compareStrings.formatOfferCondition(offer)}
           color="text"
           captionColor="warn"
           onApply={onApply}

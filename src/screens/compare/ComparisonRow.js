@@ -49,7 +49,9 @@ export function ComparisonRow({
   const currentPrice = useSelector(selectPrice);
   const { total, unitPrice } = offer.price;
   const totalText = formatMoney(total, currency);
-  const unitPriceText = jobStrings.each(formatUnitPrice(unitPrice, currency));
+  const unitPriceText = jobStrings.formatUnitPrice(
+    formatUnitPrice(unitPrice, currency),
+  );
   const detailText = joinDetails(
     describeDifference(offer, currentPrice.total, currency),
     detail,

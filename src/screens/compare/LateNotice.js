@@ -12,7 +12,7 @@ export function LateNotice({ comparison }) {
     onTimeTier && (
       <OptionOfferNotice
         tone="warn"
-        message={compareStrings.lateRows(
+        message={compareStrings.describeLateRows(
           tier.label,
           formatShortDate(readyDate),
         )}

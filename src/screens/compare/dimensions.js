@@ -17,7 +17,7 @@ export const DIMENSIONS = {
   quantity: {
     getItems: (priceList, quantityWindow) =>
       getWindowQuantities(quantityWindow, priceList).map(quantity => ({
-        label: jobStrings.copyCount(quantity),
+        label: jobStrings.formatCopyCount(quantity),
         quantity,
         discountPct: getDiscountPct(priceList, quantity),
       })),
@@ -25,21 +25,23 @@ export const DIMENSIONS = {
     getRank: ({ quantity, discountPct }) =>
       getCostWeight(quantity, discountPct),
     getDetail: ({ discountPct }) =>
-      discountPct > 0 ? compareStrings.discount(discountPct) : '',
+      discountPct > 0 ? compareStrings.formatDiscount(discountPct) : '',
   },
   paper: {
     getItems: ({ papers }) =>
       [...papers].sort((first, second) => first.perUnit - second.perUnit),
     getChanges: paper => ({ paperId: paper.id }),
     getRank: paper => paper.perUnit,
-    getDetail: optionStrings.weight,
+    getDetail: optionStrings.formatWeight,
   },
   speed: {
     getItems: ({ turnaroundTiers }) => sortTiersBySpeed(turnaroundTiers),
     getChanges: tier => ({ turnaroundId: tier.id }),
     getRank: tier => tier.surchargePct,
     getDetail: (tier, offer) =>
-      preventLineBreaks(jobStrings.readyOn(formatShortDate(offer.readyDate))),
+      preventLineBreaks(
+        jobStrings.formatReadyDate(formatShortDate(offer.readyDate)),
+      ),
   },
 };
 

@@ -18,7 +18,7 @@ export function AttachmentCard({ fit }) {
       fit.isCandidate ||
       (await confirmAction({
         title: strings.removeTitle,
-        message: strings.removeMessage(strings.getDesignName(fit)),
+        message: strings.formatRemoveMessage(strings.getDesignName(fit)),
         actionLabel: strings.remove,
       }));
     if (isConfirmed) {

@@ -20,9 +20,9 @@ export function ExportGuideCard({ fit }) {
     <ListCard>
       <View style={styles.header}>
         <Heading variant="title">
-          {fitCheckerStrings.exportAt(pixelSize)}
+          {fitCheckerStrings.formatExportTitle(pixelSize)}
         </Heading>
-        <Caption>{fitCheckerStrings.exportFormat(dpi)}</Caption>
+        <Caption>{fitCheckerStrings.formatExportFormat(dpi)}</Caption>
         {dpiLimitText && <Caption>{dpiLimitText}</Caption>}
       </View>
       {fit.settings.bleedMm > 0 && (
@@ -34,7 +34,7 @@ export function ExportGuideCard({ fit }) {
         />
       )}
       <ListRow
-        title={fitCheckerStrings.trimSize(fit.sizeLabel)}
+        title={fitCheckerStrings.formatTrimSize(fit.sizeLabel)}
         detail={fitCheckerStrings.trimHelp}
         value={formatRect(trimRect)}
         isTitleBold

@@ -95,7 +95,7 @@ export function FitView({ fit, sides, onChooseDesign, onShowSide }) {
             <Notice
               tone="fail"
               title={designImportStrings.missingTitle}
-              message={designImportStrings.missingMessage(
+              message={designImportStrings.formatMissingMessage(
                 fitCheckerStrings.getDesignName(fit),
               )}
             />

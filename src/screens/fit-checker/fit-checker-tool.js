@@ -20,7 +20,7 @@ function selectSummary(state) {
     blankSideCount,
   );
   return warningCount > 0
-    ? fitCheckerStrings.warningCount(warningCount)
+    ? fitCheckerStrings.formatWarningCount(warningCount)
     : fitCheckerStrings.passed;
 }
 

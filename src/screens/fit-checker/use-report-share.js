@@ -27,7 +27,7 @@ export function useReportShare(fit) {
     const { previewUri } = fit.design;
     let image;
     await shareDocument({
-      title: fitCheckerStrings.reportTitle(jobName, sideLabel),
+      title: fitCheckerStrings.formatReportTitle(jobName, sideLabel),
       async createBlocks() {
         image = await decodeStoredImage(images, previewUri);
         if (!image) {

@@ -37,7 +37,7 @@ function AdviceNotice({ advice, onSelectStyle }) {
   const { suggestedStyle } = advice;
   const actions = suggestedStyle && [
     {
-      label: foldStrings.switchTo(suggestedStyle),
+      label: foldStrings.formatSwitchLabel(suggestedStyle),
       onPress: () => onSelectStyle(suggestedStyle),
     },
   ];

@@ -30,12 +30,14 @@ function Panel({ panel, isHorizontal, units }) {
       ]}
       testID="fold-panel"
     >
-      <Caption {...LABEL_PROPS}>{foldStrings.pageNumber(pageNumber)}</Caption>
+      <Caption {...LABEL_PROPS}>
+        {foldStrings.formatPageNumber(pageNumber)}
+      </Caption>
       <Text variant="caption" color="primary" isBold {...LABEL_PROPS}>
         {labels[role]}
       </Text>
       <Text variant="caption" {...LABEL_PROPS}>
-        {foldStrings.panelLength(lengthMm, units)}
+        {foldStrings.formatPanelLength(lengthMm, units)}
       </Text>
     </View>
   );

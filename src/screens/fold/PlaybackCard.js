@@ -48,7 +48,9 @@ export function PlaybackCard({ playback, isFlat }) {
       <Fill>
         <Slider
           label={foldStrings.scrubber}
-          valueText={foldStrings.closedPct(Math.round(stoppedProgress * 100))}
+          valueText={foldStrings.formatClosedPercent(
+            Math.round(stoppedProgress * 100),
+          )}
           stopCount={STEP_COUNT + 1}
           index={stoppedProgress * STEP_COUNT}
           position={progress}

@@ -24,8 +24,8 @@ export function SizesCard({ piece, units, onChangeOrientation }) {
   const hasSpine = foldStyle === 'perfect-bound';
   const hasThickness = isBound && isValidPageCount(pageCount);
   const formatFlatSize = hasSpine
-    ? foldStrings.estimatedSize
-    : foldStrings.size;
+    ? foldStrings.formatEstimatedSize
+    : foldStrings.formatSize;
   return (
     <ListCard>
       {ORIENTATIONS.includes(orientation) && (
@@ -51,14 +51,14 @@ export function SizesCard({ piece, units, onChangeOrientation }) {
       )}
       <ListRow
         title={foldStrings.finishedSize}
-        value={foldStrings.size(getFinishedSize(piece), units)}
+        value={foldStrings.formatSize(getFinishedSize(piece), units)}
         testID="finished-size"
       />
       {hasThickness && (
         <ListRow
           title={hasSpine ? foldStrings.spine : foldStrings.thickness}
-          detail={foldStrings.thicknessDetail(paper)}
-          value={foldStrings.estimate(getBookThicknessMm(piece), units)}
+          detail={foldStrings.formatThicknessDetail(paper)}
+          value={foldStrings.formatEstimate(getBookThicknessMm(piece), units)}
           testID="book-thickness"
         />
       )}

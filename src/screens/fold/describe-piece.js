@@ -14,20 +14,20 @@ import { jobStrings } from '../../strings/job';
 /** Returns the one-line summary under the preview. */
 export function describePiece(piece, side, units) {
   const { foldStyle, pageCount } = piece;
-  const sizeText = foldStrings.size(getFinishedSize(piece), units);
+  const sizeText = foldStrings.formatSize(getFinishedSize(piece), units);
   if (CREASED_STYLES.includes(foldStyle)) {
     return joinDetails(
-      foldStrings.panelLengths(getFoldPanels({ ...piece, side }), units),
-      foldStrings.foldsTo(sizeText),
+      foldStrings.formatPanelLengths(getFoldPanels({ ...piece, side }), units),
+      foldStrings.formatFoldedSize(sizeText),
     );
   }
   if (foldStyle === 'flat' || !isValidPageCount(pageCount)) {
     return sizeText;
   }
   return joinDetails(
-    jobStrings.pageCount(pageCount),
+    jobStrings.formatPageCount(pageCount),
     sizeText,
     foldStyle === 'perfect-bound' &&
-      foldStrings.spineEstimate(getBookThicknessMm(piece), units),
+      foldStrings.formatSpineEstimate(getBookThicknessMm(piece), units),
   );
 }

@@ -32,7 +32,7 @@ function UnreadableDataNotice({ tableNames }) {
     <Notice
       tone="fail"
       title={homeStrings.unreadableTitle}
-      message={homeStrings.unreadableMessage(tableNames)}
+      message={homeStrings.formatUnreadableMessage(tableNames)}
       actions={[{ label: homeStrings.discardUnreadable, onPress: discardData }]}
     />
   );
@@ -45,7 +45,7 @@ function UnsavedEditsNotice({ title, onContinue, discardAction }) {
   async function discardEdits() {
     const isConfirmed = await confirmAction({
       title: homeStrings.discardEditsTitle,
-      message: homeStrings.discardEditsMessage(title),
+      message: homeStrings.formatDiscardEditsMessage(title),
       actionLabel: homeStrings.discardEdits,
     });
     if (isConfirmed) {
@@ -81,7 +81,7 @@ export function HomeNotices() {
       {unsavedJobs.map(job => (
         <UnsavedEditsNotice
           key={job.id}
-          title={homeStrings.unsavedJob(job.name)}
+          title={homeStrings.describeUnsavedJob(job.name)}
           onContinue={() => showJob(job.id)}
           discardAction={discardUnsavedJob(job.id)}
         />

@@ -48,7 +48,7 @@ export function JobActionSheet({ job, onClose }) {
 
   async function confirmDuplicate() {
     const isConfirmed = await confirmAction({
-      title: homeStrings.duplicateTitle(job.name),
+      title: homeStrings.formatDuplicateTitle(job.name),
       message: homeStrings.duplicateMessage,
       actionLabel: homeStrings.duplicateJob,
       variant: 'primary',
@@ -60,7 +60,7 @@ export function JobActionSheet({ job, onClose }) {
 
   async function confirmDelete() {
     const isConfirmed = await confirmAction({
-      title: homeStrings.deleteTitle(job.name),
+      title: homeStrings.formatDeleteTitle(job.name),
       message: homeStrings.deleteMessage,
       actionLabel: homeStrings.deleteJob,
     });
@@ -71,7 +71,7 @@ export function JobActionSheet({ job, onClose }) {
 
   const subtitle = joinDetails(
     PRODUCT_TYPE_LABELS[job.productType],
-    jobStrings.copyCount(job.quantity),
+    jobStrings.formatCopyCount(job.quantity),
     formatMoney(job.totalCached, job.currency),
     isSample && jobStrings.samplePrices,
   );

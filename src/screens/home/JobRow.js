@@ -84,7 +84,7 @@ export const JobRow = memo(function JobListRow({
         </Fill>
       </Touchable>
       <Touchable
-        aria-label={homeStrings.moreActions(job.name)}
+        aria-label={homeStrings.formatMoreActionsLabel(job.name)}
         onPress={() => onShowActions(job)}
         style={styles.moreButton}
       >

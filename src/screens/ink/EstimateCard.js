@@ -53,7 +53,7 @@ export function EstimateCard() {
         icon="image-broken-variant"
         tone="fail"
         title={inkStrings.unreadableTitle}
-        message={inkStrings.unreadableMessage(
+        message={inkStrings.formatUnreadableMessage(
           getSideNoun(job.foldStyle, unreadableSide.name),
         )}
         side={unreadableSide.name}

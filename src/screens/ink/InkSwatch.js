@@ -31,7 +31,7 @@ export function InkSwatch({ cellSize, style }) {
           <Badge
             tone="neutral"
             icon="magnify"
-            label={inkStrings.swatchCaption(paper)}
+            label={inkStrings.formatSwatchCaption(paper)}
           />
         </PinnedTextScope>
       </View>

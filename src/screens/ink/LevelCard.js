@@ -23,14 +23,16 @@ export function LevelCard() {
   };
   const levelIndex = INK_LEVELS.indexOf(inkTier.level);
   const levelLabel = INK_LEVEL_LABELS[inkTier.level];
-  const coverageLimit = priceListStrings.coverageLimit(inkTier.coveragePct);
+  const coverageLimit = priceListStrings.formatCoverageLimit(
+    inkTier.coveragePct,
+  );
   return (
     <Card style={styles.card}>
       <SurchargeHeader
         title={levelLabel}
         detail={coverageLimit}
         lineKey="ink"
-        surchargeText={inkStrings.surcharge(inkTier.surchargePct)}
+        surchargeText={inkStrings.formatSurcharge(inkTier.surchargePct)}
       />
       <Slider
         label={inkStrings.title}

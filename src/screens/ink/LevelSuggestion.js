@@ -22,27 +22,27 @@ export function LevelSuggestion({ coveragePct }) {
     <>
       <Row style={styles.summary}>
         <View style={styles.coverage}>
-          <Text isBold>{inkStrings.coverage(coveragePct)}</Text>
+          <Text isBold>{inkStrings.formatCoverage(coveragePct)}</Text>
           <Caption>{inkStrings.coverageScale}</Caption>
         </View>
         {isAccepted ? (
           <Badge
             tone="pass"
             icon="check"
-            label={inkStrings.matchesLevel(inkLevel)}
+            label={inkStrings.describeMatchingLevel(inkLevel)}
           />
         ) : (
           <Badge
             tone="info"
             icon="lightbulb-outline"
-            label={inkStrings.suggestsLevel(inkLevel)}
+            label={inkStrings.describeSuggestedLevel(inkLevel)}
           />
         )}
       </Row>
       {!isAccepted && (
         <Button
           variant="secondary"
-          label={inkStrings.acceptLevel(inkLevel, differenceText)}
+          label={inkStrings.formatAcceptLevelLabel(inkLevel, differenceText)}
           onPress={() => dispatch(editJob({ inkLevel }))}
         />
       )}

@@ -55,10 +55,10 @@ export function FinishChipsCard() {
         ))}
       </ChipGroup>
       {exampleKinds.length > 0 && (
-        <Caption>{materialStrings.exampleNote(exampleKinds)}</Caption>
+        <Caption>{materialStrings.formatExampleNote(exampleKinds)}</Caption>
       )}
       {undrawnFinishes.length > 0 && (
-        <Caption>{materialStrings.undrawnNote(undrawnFinishes)}</Caption>
+        <Caption>{materialStrings.formatUndrawnNote(undrawnFinishes)}</Caption>
       )}
       {finishes.length > LEADING_CHIP_COUNT && (
         <FinishListButton finishes={finishes} />

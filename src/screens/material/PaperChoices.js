@@ -21,9 +21,11 @@ export function PaperTile({ paper, isSelected, onPress }) {
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={[paper.label, optionStrings.paper(paper), priceText].join(
-        ', ',
-      )}
+      aria-label={[
+        paper.label,
+        optionStrings.describePaper(paper),
+        priceText,
+      ].join(', ')}
       onPress={onPress}
       style={styles.tile}
     >
@@ -49,7 +51,7 @@ export function PaperRow({ paper, isSelected, onPress }) {
   return (
     <ChoiceRow
       title={paper.label}
-      detail={optionStrings.paper(paper)}
+      detail={optionStrings.describePaper(paper)}
       value={isSelected ? '' : differenceText}
       isSelected={isSelected}
       onPress={onPress}

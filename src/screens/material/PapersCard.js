@@ -25,8 +25,8 @@ function PaperDetails({ paper }) {
   return (
     <Caption isCentered style={styles.details}>
       {joinDetails(
-        optionStrings.paper(paper),
-        materialStrings.thickness(formatLength(thicknessMm, units)),
+        optionStrings.describePaper(paper),
+        materialStrings.formatThickness(formatLength(thicknessMm, units)),
       )}
     </Caption>
   );
@@ -76,7 +76,7 @@ export function PapersCard() {
       {papers.length > MAX_COUNT_WITHOUT_LIST && (
         <Button
           variant="link"
-          label={materialStrings.showAllPapers(papers.length)}
+          label={materialStrings.formatShowAllPapersLabel(papers.length)}
           onPress={() => setListOpen(true)}
         />
       )}
@@ -86,7 +86,7 @@ export function PapersCard() {
           items={papers}
           selectedIndex={papers.indexOf(selectedPaper)}
           getSearchText={paper =>
-            `${paper.label} ${optionStrings.paper(paper)}`
+            `${paper.label} ${optionStrings.describePaper(paper)}`
           }
           renderRow={paper => (
             <PaperRow

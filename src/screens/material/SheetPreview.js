@@ -24,7 +24,7 @@ function describeSide({ artwork, foldStyle, isFlipped }) {
   if (!isFlipped) {
     return front;
   }
-  return artwork.back ? back : materialStrings.blankSide(back);
+  return artwork.back ? back : materialStrings.describeBlankSide(back);
 }
 
 function getCaption({ artwork, finishes, isCloseUp, isFlipped, sideText }) {
@@ -36,7 +36,7 @@ function getCaption({ artwork, finishes, isCloseUp, isFlipped, sideText }) {
   }
   const exampleKinds = getExampleKinds(finishes);
   if (exampleKinds.length > 0) {
-    return materialStrings.exampleCaption(exampleKinds);
+    return materialStrings.formatExampleCaption(exampleKinds);
   }
   if (isCloseUp) {
     return materialStrings.closeUpHint;
@@ -98,7 +98,7 @@ export function SheetPreview({ artwork, width, height }) {
           sideText,
         })}
         isCloseUp={isCloseUp}
-        flipLabel={materialStrings.showSide(
+        flipLabel={materialStrings.formatShowSideLabel(
           getSideNoun(foldStyle, isFlipped ? 'front' : 'back'),
         )}
         onZoom={() => toggleCloseUp()}

@@ -19,9 +19,9 @@ export function DeleteOptionButton({ group, option, onDeleted, style }) {
       isOptionUsed(job, group, option),
     ).length;
     const isConfirmed = await confirmAction({
-      title: priceListStrings.deleteOptionTitle(getOptionTitle(option)),
-      message: priceListStrings.deleteOptionMessage(group, jobCount),
-      actionLabel: priceListStrings.deleteOption(group),
+      title: priceListStrings.formatDeleteOptionTitle(getOptionTitle(option)),
+      message: priceListStrings.formatDeleteOptionMessage(group, jobCount),
+      actionLabel: priceListStrings.formatDeleteOptionLabel(group),
     });
     if (isConfirmed) {
       setOptions(removeOption(options, option));

@@ -29,14 +29,14 @@ export function GroupHeader({
             label={
               isReordering
                 ? priceListStrings.finishReordering
-                : priceListStrings.reorder(group)
+                : priceListStrings.formatReorderLabel(group)
             }
             onPress={onToggleReordering}
           />
         )}
         {canAdd && (
           <AddButton
-            aria-label={priceListStrings.addOption(group)}
+            aria-label={priceListStrings.formatAddOptionLabel(group)}
             onPress={() => checkCapacity() && onAdd()}
           />
         )}

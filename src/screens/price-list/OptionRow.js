@@ -17,21 +17,21 @@ function MoveButtons({ label, index, isLast, onMove }) {
       <IconButton
         icon="arrow-collapse-up"
         size={20}
-        label={priceListStrings.moveToTop(label)}
+        label={priceListStrings.formatMoveToTopLabel(label)}
         disabled={index === 0}
         onPress={() => onMove(0)}
       />
       <IconButton
         icon="arrow-up"
         size={20}
-        label={priceListStrings.moveUp(label)}
+        label={priceListStrings.formatMoveUpLabel(label)}
         disabled={index === 0}
         onPress={() => onMove(index - 1)}
       />
       <IconButton
         icon="arrow-down"
         size={20}
-        label={priceListStrings.moveDown(label)}
+        label={priceListStrings.formatMoveDownLabel(label)}
         disabled={isLast}
         onPress={() => onMove(index + 1)}
       />

@@ -117,10 +117,10 @@ export function OptionSheet({ group, option, onClose }) {
     <BottomSheet
       title={
         option
-          ? priceListStrings.editOption(group)
-          : priceListStrings.addOption(group)
+          ? priceListStrings.formatEditOptionLabel(group)
+          : priceListStrings.formatAddOptionLabel(group)
       }
-      subtitle={addedLabel && priceListStrings.added(addedLabel)}
+      subtitle={addedLabel && priceListStrings.formatAddedMessage(addedLabel)}
       leading={<OptionPicture group={group} option={values} />}
       footer={footer}
       onClose={confirmClose}

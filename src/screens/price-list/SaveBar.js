@@ -15,7 +15,7 @@ export function SaveBar({ missingGroups, hasInvalidField, onSave }) {
     ? priceListStrings.unsaved
     : priceListStrings.unchanged;
   const message = isIncomplete
-    ? priceListStrings.missingGroups(missingGroups)
+    ? priceListStrings.formatMissingGroupsMessage(missingGroups)
     : status;
   return (
     <BottomBar>

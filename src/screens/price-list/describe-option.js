@@ -15,7 +15,7 @@ const DESCRIBERS = {
     value: formatRate(size.basePerUnit, currency),
   }),
   papers: (paper, { currency }) => ({
-    detail: optionStrings.paper(paper),
+    detail: optionStrings.describePaper(paper),
     value: formatRate(paper.perUnit, currency),
   }),
   colorModes: colorMode => ({
@@ -26,14 +26,14 @@ const DESCRIBERS = {
     value: `× ${formatNumber(colorMode.multiplier)}`,
   }),
   finishes: (finish, { currency }) => ({
-    detail: optionStrings.finishRate(finish, currency),
+    detail: optionStrings.formatFinishRate(finish, currency),
   }),
   inkTiers: tier => ({
-    detail: priceListStrings.coverageLimit(tier.coveragePct),
+    detail: priceListStrings.formatCoverageLimit(tier.coveragePct),
     value: `+${formatPercent(tier.surchargePct)}`,
   }),
   turnaroundTiers: tier => ({
-    detail: optionStrings.businessDays(tier),
+    detail: optionStrings.formatBusinessDays(tier),
     value: `+${formatPercent(tier.surchargePct)}`,
   }),
 };

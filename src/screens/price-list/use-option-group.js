@@ -19,7 +19,9 @@ export function useOptionGroup(group) {
   function checkCapacity() {
     const hasCapacity = options.length < MAX_OPTION_COUNT;
     if (!hasCapacity) {
-      dispatch(showMessage(priceListStrings.groupFull(MAX_OPTION_COUNT)));
+      dispatch(
+        showMessage(priceListStrings.formatGroupFullMessage(MAX_OPTION_COUNT)),
+      );
     }
     return hasCapacity;
   }

@@ -33,7 +33,7 @@ function getArtworkScope(job, colorMode) {
 function getArtworkNote({ job, options, trimSize, settings }) {
   const { units, bleedMm } = settings;
   const { bleedSize, pixelSize, dpi } = getExportTarget({ trimSize, settings });
-  return strings.artworkNote({
+  return strings.formatArtworkNote({
     scope: getArtworkScope(job, options.colorMode),
     pixelSize,
     dimensions: formatDimensions(bleedSize, units),
@@ -71,7 +71,7 @@ export function getQuoteContent(
       hasOtherQuantities && getOtherQuantitiesSection(inputs),
     ].filter(Boolean),
     notes: [
-      strings.readyNote(formatLongDate(readyDate, today)),
+      strings.formatReadyNote(formatLongDate(readyDate, today)),
       getArtworkNote(inputs),
     ],
   };

@@ -25,7 +25,7 @@ function getFoldRows({ job, trimSize, settings }) {
     return [];
   }
   if (isBoundStyle(foldStyle)) {
-    const value = `${styleLabel}, ${jobStrings.pageCount(pageCount)}`;
+    const value = `${styleLabel}, ${jobStrings.formatPageCount(pageCount)}`;
     return [{ label: strings.binding, value }];
   }
   const finishedSize = getFinishedSize({ foldStyle, trimSize });
@@ -33,7 +33,7 @@ function getFoldRows({ job, trimSize, settings }) {
     { label: strings.fold, value: styleLabel },
     {
       label: foldStrings.finishedSize,
-      value: foldStrings.size(finishedSize, settings.units),
+      value: foldStrings.formatSize(finishedSize, settings.units),
     },
   ];
 }
@@ -53,7 +53,7 @@ export function getSpecificationSection({ job, options, trimSize, settings }) {
     { label: strings.color, value: strings.describeColorMode(colorMode) },
     { label: strings.ink, value: INK_LEVEL_LABELS[job.inkLevel] },
     finishes.length > 0 && {
-      label: strings.finishes(finishes.length),
+      label: strings.formatFinishes(finishes.length),
       value: finishes.map(finish => finish.label).join(', '),
     },
     {
@@ -106,20 +106,20 @@ export function getPriceSection(inputs) {
     total: {
       label: jobStrings.total,
       value: gross,
-      detail: strings.unitPrice(unitPrice, settings.taxPct > 0),
+      detail: strings.formatUnitPrice(unitPrice, settings.taxPct > 0),
     },
   };
 }
 
 export function getOtherQuantitiesSection(inputs) {
   return {
-    title: strings.otherQuantities(inputs.settings.taxPct > 0),
+    title: strings.formatOtherQuantities(inputs.settings.taxPct > 0),
     rows: getOtherQuantities(inputs.job.quantity).map(quantity => {
       const { gross, unitPrice } = formatAmounts(inputs, quantity);
       return {
         label: joinDetails(
-          jobStrings.copyCount(quantity),
-          jobStrings.each(unitPrice),
+          jobStrings.formatCopyCount(quantity),
+          jobStrings.formatUnitPrice(unitPrice),
         ),
         value: gross,
       };

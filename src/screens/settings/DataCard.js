@@ -29,7 +29,7 @@ export function DataCard({ onDeleted }) {
   async function confirmDeleteAll() {
     const isConfirmed = await confirmAction({
       title: settingsStrings.deleteAllTitle,
-      message: settingsStrings.deleteAllMessage(dataDescription),
+      message: settingsStrings.formatDeleteAllMessage(dataDescription),
       actionLabel: settingsStrings.deleteAllAction,
     });
     if (!isConfirmed) {

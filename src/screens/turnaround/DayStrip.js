@@ -29,7 +29,7 @@ const Weekday = memo(function WeekdayLabel({ date }) {
       maxFontSizeMultiplier={FONT_SCALE_LIMIT}
       style={styles.weekday}
     >
-      {turnaroundStrings.weekday(date)}
+      {turnaroundStrings.formatWeekday(date)}
     </Caption>
   );
 });
@@ -48,7 +48,7 @@ const Day = memo(function ScheduleDay({ date, kind }) {
         maxFontSizeMultiplier={FONT_SCALE_LIMIT}
         testID={`${kind}-day`}
       >
-        {turnaroundStrings.dayOfMonth(date)}
+        {turnaroundStrings.formatDayOfMonth(date)}
       </Text>
     </View>
   );
@@ -101,7 +101,8 @@ export function DayStrip({ today, readyDate, latestDate }) {
         <>
           <WeekSeparator
             label={
-              hasGap && turnaroundStrings.weeksLater(today, lastWeek[0].date)
+              hasGap &&
+              turnaroundStrings.formatOmittedWeeks(today, lastWeek[0].date)
             }
           />
           <Week days={lastWeek} />

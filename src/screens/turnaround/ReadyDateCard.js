@@ -21,7 +21,7 @@ export function ReadyDateCard({ slowestTier }) {
     <Card>
       <View>
         <Caption>
-          {turnaroundStrings.readyIn(countDays(today, readyDate))}
+          {turnaroundStrings.formatLeadTime(countDays(today, readyDate))}
         </Caption>
         <FittedText variant="display" color="primary" testID="ready-date">
           {formatLongDate(readyDate, today)}

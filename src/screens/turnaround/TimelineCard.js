@@ -17,14 +17,16 @@ export function TimelineCard({ tiers, onSelect }) {
   );
   const labelledTiers =
     tiers.length > MAX_LABEL_COUNT ? [tiers[0], tiers.at(-1)] : tiers;
-  const businessDays = optionStrings.businessDays(selectedTier);
+  const businessDays = optionStrings.formatBusinessDays(selectedTier);
   return (
     <Card style={styles.card}>
       <SurchargeHeader
         title={selectedTier.label}
         detail={businessDays}
         lineKey="turnaround"
-        surchargeText={turnaroundStrings.surcharge(selectedTier.surchargePct)}
+        surchargeText={turnaroundStrings.formatSurcharge(
+          selectedTier.surchargePct,
+        )}
       />
       {tiers.length > 1 && (
         <>
@@ -39,7 +41,7 @@ export function TimelineCard({ tiers, onSelect }) {
           <SliderStopLabels
             stops={labelledTiers.map(tier => ({
               title: tier.label,
-              detail: optionStrings.days(tier),
+              detail: optionStrings.formatDays(tier),
             }))}
             index={labelledTiers.indexOf(selectedTier)}
           />

@@ -30,7 +30,7 @@ function TierRow({ tier, onPress }) {
       title={tier.label}
       detail={joinDetails(
         formatShortDate(readyDate),
-        optionStrings.surcharge(tier),
+        optionStrings.formatSurcharge(tier),
       )}
       value={totalText}
       isSelected={isSelected}

@@ -7,5 +7,5 @@ export const turnaroundTool = {
   icon: 'calendar-clock',
   label: turnaroundStrings.title,
   selectSummary: state =>
-    optionStrings.days(selectJobOptions(state).turnaroundTier),
+    optionStrings.formatDays(selectJobOptions(state).turnaroundTier),
 };

@@ -48,7 +48,7 @@ function HintRow({ hints, isBleedMissing, onSelect }) {
   return (
     <ListRow
       title={strings.hintTitles[kind](edge)}
-      detail={strings.hintDetail({
+      detail={strings.formatHintDetail({
         kind,
         areaCount: hints.length,
         isBleedMissing,
@@ -67,7 +67,7 @@ function HintRow({ hints, isBleedMissing, onSelect }) {
  */
 export function EdgeHintsCard({ edgeHints, isBleedMissing, onSelect }) {
   const { status, hints, uncertainEdges } = edgeHints;
-  const badgeLabel = strings.badge(edgeHints);
+  const badgeLabel = strings.formatBadge(edgeHints);
   useAnnouncement(badgeLabel && `${strings.title}: ${badgeLabel}`);
   if (status === 'none') {
     return null;
@@ -77,7 +77,7 @@ export function EdgeHintsCard({ edgeHints, isBleedMissing, onSelect }) {
       <ListRow
         title={strings.title}
         isTitleBold
-        detail={strings.summary(edgeHints)}
+        detail={strings.formatSummary(edgeHints)}
         badge={
           status === 'checking' ? (
             <ActivityIndicator aria-hidden color={colors.primary} />
@@ -97,7 +97,7 @@ export function EdgeHintsCard({ edgeHints, isBleedMissing, onSelect }) {
       {status === 'found' && uncertainEdges.length > 0 && (
         <ListRow
           title={strings.uncertainTitle}
-          detail={strings.uncertainDetail(uncertainEdges)}
+          detail={strings.formatUncertainDetail(uncertainEdges)}
           leading={<Icon name="help-circle-outline" color="textSecondary" />}
         />
       )}

@@ -60,7 +60,7 @@ export function AdjustPricesSheet({ onClose }) {
   function applyAdjustment() {
     if (form.validateFields() && !error) {
       dispatch(editPriceList({ [group]: records }));
-      dispatch(showMessage(strings.adjusted(group, changePct)));
+      dispatch(showMessage(strings.formatAdjustedMessage(group, changePct)));
       onClose();
     }
   }
@@ -71,9 +71,11 @@ export function AdjustPricesSheet({ onClose }) {
     return (
       <ListRow
         accessible
-        title={strings.recordTitle(item)}
+        title={strings.formatRecordTitle(item)}
         isTitleBold
-        detail={text !== previousText && strings.previousPrice(previousText)}
+        detail={
+          text !== previousText && strings.formatPreviousPrice(previousText)
+        }
         value={text}
         testID="adjusted-price"
       />

@@ -20,7 +20,7 @@ const BLANK_DISCOUNT = { minQuantity: null, discountPct: null };
 
 function describeQuantityProblem(problem) {
   return problem.code === 'duplicate-quantity'
-    ? strings.duplicateQuantity(problem.quantity)
+    ? strings.formatDuplicateQuantityMessage(problem.quantity)
     : describeFieldProblem(problem);
 }
 
@@ -35,7 +35,7 @@ export function DiscountSheet({ discount, onClose }) {
 
   async function confirmDelete() {
     const isConfirmed = await confirmAction({
-      title: strings.deleteDiscountTitle(discount),
+      title: strings.formatDeleteDiscountTitle(discount),
       actionLabel: strings.deleteDiscount,
     });
     if (isConfirmed) {

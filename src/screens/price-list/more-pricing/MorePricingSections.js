@@ -49,7 +49,9 @@ function DiscountsSection({ priceList: { quantityDiscounts }, onOpenSheet }) {
     if (quantityDiscounts.length < MAX_DISCOUNT_COUNT) {
       onOpenSheet(DiscountSheet);
     } else {
-      dispatch(showMessage(strings.discountsFull(MAX_DISCOUNT_COUNT)));
+      dispatch(
+        showMessage(strings.formatDiscountsFullMessage(MAX_DISCOUNT_COUNT)),
+      );
     }
   }
 
@@ -66,8 +68,8 @@ function DiscountsSection({ priceList: { quantityDiscounts }, onOpenSheet }) {
           <SheetRow
             key={discount.minQuantity}
             icon="sale-outline"
-            title={strings.discountTitle(discount)}
-            value={strings.discountValue(discount)}
+            title={strings.formatDiscountTitle(discount)}
+            value={strings.formatDiscountValue(discount)}
             onPress={() => onOpenSheet(DiscountSheet, { discount })}
           />
         ))}
@@ -80,7 +82,10 @@ function describeFoldCharge(charge, currency) {
   const { perCopy: perUnit, flatFee } = charge;
   return isFreeFoldCharge(charge)
     ? strings.noCharge
-    : optionStrings.finishRate({ perUnit, flatFee, isPerCopy: true }, currency);
+    : optionStrings.formatFinishRate(
+        { perUnit, flatFee, isPerCopy: true },
+        currency,
+      );
 }
 
 function FoldChargesSection({ priceList, onOpenSheet }) {
@@ -126,7 +131,7 @@ function GeneralSection({ priceList, onOpenSheet }) {
           <SheetRow
             icon="layers-outline"
             title={strings.perCopyFinishes}
-            detail={strings.perCopyCount(perCopyCount, finishes.length)}
+            detail={strings.formatPerCopyCount(perCopyCount, finishes.length)}
             onPress={() => onOpenSheet(PerCopyFinishesSheet)}
           />
         )}

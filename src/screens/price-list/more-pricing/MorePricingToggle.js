@@ -16,7 +16,7 @@ export function MorePricingToggle({ isExpanded, onPress }) {
         title={shopPricingStrings.title}
         titleColor="primary"
         isTitleBold
-        detail={shopPricingStrings.summary(priceList)}
+        detail={shopPricingStrings.formatSummary(priceList)}
         leading={<Icon name="tune-variant" />}
         onPress={onPress}
       >

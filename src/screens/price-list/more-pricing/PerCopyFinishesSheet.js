@@ -18,7 +18,7 @@ export function PerCopyFinishesSheet({ onClose }) {
         <ToggleRow
           key={finish.id}
           title={finish.label}
-          detail={optionStrings.finishRate(finish, currency)}
+          detail={optionStrings.formatFinishRate(finish, currency)}
           isOn={finish.isPerCopy}
           onToggle={isPerCopy =>
             setOptions(upsertOption(options, { ...finish, isPerCopy }))
