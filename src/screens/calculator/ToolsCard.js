@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.selected,
   },
   label: { marginTop: spacing.xs },
-  summary: { paddingHorizontal: 2, fontSize: 12 },
+  summary: { fontSize: 12 },
 });
