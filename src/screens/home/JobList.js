@@ -21,8 +21,7 @@ import { useJobFilter } from './use-job-filter';
 const STATUS_FILTERS = ['all', ...JOB_STATUSES];
 const STATUS_FILTER_LABELS = { all: homeStrings.allStatuses, ...STATUS_LABELS };
 const FLOATING_BUTTON_HEIGHT = 56;
-// About one row: each search keystroke renders the off-screen rows too.
-const DRAW_DISTANCE = 100;
+const SCROLLING_DRAW_DISTANCE = 250;
 
 // Memoised, so that a search keystroke renders only the field and the rows.
 const Notices = memo(HomeNotices);
@@ -55,7 +54,14 @@ export function JobList() {
   const insets = useSafeAreaInsets();
   const { visibleJobs, ...filter } = useJobFilter();
   const [actionJob, setActionJob] = useState(null);
+  const [drawDistance, setDrawDistance] = useState(0);
   const buttonBottom = insets.bottom + spacing.lg;
+
+  function changeQuery(query) {
+    // A keystroke can replace every row, so off-screen rows wait for a scroll.
+    setDrawDistance(0);
+    filter.setQuery(query);
+  }
 
   const header = (
     <>
@@ -63,7 +69,7 @@ export function JobList() {
       <SearchField
         label={homeStrings.search}
         value={filter.query}
-        onChange={filter.setQuery}
+        onChange={changeQuery}
         onFocus={filter.prepareSearch}
       />
       <StatusFilter value={filter.status} onChange={filter.setStatus} />
@@ -90,7 +96,8 @@ export function JobList() {
         header={header}
         data={visibleJobs}
         keyExtractor={job => job.id}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={drawDistance}
+        onScroll={() => setDrawDistance(SCROLLING_DRAW_DISTANCE)}
         renderItem={({ item, index }) => (
           <JobRow
             job={item}
