@@ -46,6 +46,11 @@ module.exports = [
     steps: [...NO_DESIGN, chooseImage(600, 400), showText('600 × 400 px')],
   },
   {
+    name: 'fit-no-bleed',
+    isFullLength: true,
+    steps: [...NO_DESIGN, chooseImage(1240, 1748), showText('do not scale up')],
+  },
+  {
     name: 'fit-edge-hints',
     isFullLength: true,
     steps: [

@@ -13,6 +13,11 @@ const MATERIAL = pressButton(/^Material:/);
 const INK = pressButton(/^Ink:/);
 const FOLD = pressButton(/^Fold:/);
 const TURNAROUND = pressButton(/^Turnaround:/);
+const BLACK_FLYER = [
+  ...FLYER,
+  pressButton(/^Colour:/),
+  pressRadio(/^Black, one side/),
+];
 
 module.exports = [
   { name: 'material', isFullLength: true, steps: [...FLYER, MATERIAL] },
@@ -39,9 +44,11 @@ module.exports = [
       pressButton('Show advice about this paper'),
     ],
   },
+  { name: 'material-black-only', steps: [...BLACK_FLYER, MATERIAL] },
   { name: 'ink', isFullLength: true, steps: [...FLYER, INK] },
   { name: 'ink-extreme', isFullLength: true, steps: [...EXTREME_JOB, INK] },
   { name: 'ink-no-design', isFullLength: true, steps: [...KRAFT_CARD, INK] },
+  { name: 'ink-black-only', isFullLength: true, steps: [...BLACK_FLYER, INK] },
   { name: 'fold', isFullLength: true, steps: [...TRI_FOLD, FOLD] },
   { name: 'fold-extreme', isFullLength: true, steps: [...EXTREME_JOB, FOLD] },
   { name: 'fold-flat', steps: [...NEW_JOB, FOLD] },
