@@ -83,6 +83,21 @@ describe('the quantity field', () => {
     expect(getTotalText()).toBe('€1,210.00');
   });
 
+  it('prices the earlier quantity once its text is deleted', async () => {
+    await renderCalculator();
+    await typeText('Exact quantity', '1');
+    await typeText('Exact quantity', '');
+    expect(getTotalText()).toBe('€130.00');
+  });
+
+  it('prices the quantity at its last blur while its text is invalid', async () => {
+    await renderCalculator();
+    await typeText('Exact quantity', '2000');
+    await blurField('Exact quantity');
+    await typeText('Exact quantity', 'abc');
+    expect(getTotalText()).toBe('€250.00');
+  });
+
   it('keeps the text as typed', async () => {
     await renderCalculator();
     await typeText('Exact quantity', '2 000');

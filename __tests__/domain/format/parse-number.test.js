@@ -109,6 +109,12 @@ describe('an amount with one mark before three digits', () => {
   );
 });
 
+it('reports a grouped amount with a digit added as ambiguous', () => {
+  expect(parseAmount('1,5000', '.')).toEqual({
+    error: { code: 'ambiguous', readings: [15000, 1.5] },
+  });
+});
+
 it('reads back any euro amount as any locale formats it', () => {
   const locales = fc.constantFrom(
     'en-US',
@@ -216,6 +222,7 @@ describe('a quantity', () => {
   it.each([
     ['1,0000', [10000, 1]],
     ['10,00', [1000, 10]],
+    ['1.00', [100, 1]],
   ])('reports the misplaced separator in %j as ambiguous', (text, readings) => {
     expect(parseQuantity(text)).toEqual({
       error: { code: 'ambiguous', readings },

@@ -14,7 +14,8 @@ import { FormContext } from './use-form';
 export function useParsedInput({ value, onChange, parse, format }) {
   const registerInvalidField = useContext(FormContext);
   const inputRef = useRef(null);
-  // The typed `text` and its `notice`, with the `value` in force after it.
+  // The typed `text` and its `notice`, with the `value` in force after it and the
+  // `initialValue` before the edit.
   const [entry, setEntry] = useState(null);
   const [isErrorVisible, setErrorVisible] = useState(false);
   const [validationCount, setValidationCount] = useState(0);
@@ -42,22 +43,30 @@ export function useParsedInput({ value, onChange, parse, format }) {
 
   function onChangeText(typedText) {
     const result = parse(typedText);
+    const initialValue = entry ? entry.initialValue : value;
+    // Rejected text must not leave its last valid prefix, such as 1.5 for "1,500".
+    const nextValue = result.error ? initialValue : result.value;
     setEntry({
       text: typedText,
       notice: result.notice,
-      value: result.error ? value : result.value,
+      value: nextValue,
+      initialValue,
     });
+    onChange(nextValue);
     if (!result.error) {
       setErrorVisible(false);
-      onChange(result.value);
     }
   }
 
   function onBlur() {
     // A required field that the user only passed through waits for Save.
     setErrorVisible(isInvalid && (isErrorVisible || isTyped));
-    if (entry?.notice) {
-      setEntry({ ...entry, text: format(value) });
+    if (isTyped) {
+      setEntry({
+        ...entry,
+        text: entry.notice ? format(value) : text,
+        initialValue: value,
+      });
     }
   }
 

@@ -1,9 +1,9 @@
 import Big from 'big.js';
 
-// "1,250" or "1.250": a thousands separator or three decimals.
-const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}([.,])\d{3}$/;
+// "1,250" or "1.2500": a thousands separator, with any digits added, or decimals.
+const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}([.,])\d{3,}$/;
 // "1,00" or "1,0000": zero decimals, or "1,000" with a digit deleted or added.
-const AMBIGUOUS_INTEGER = /^[1-9]\d*([.,])0+$/;
+const AMBIGUOUS_INTEGER = /^[1-9]\d{0,2}([.,])0+$/;
 // Groups of three digits, or the Indian "1,00,000", with one kind of separator.
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(?=([ .,']))(?:\1\d{2})*(?:\1\d{3})+$/;
 const DECIMAL_NUMBER = /^(.*)([.,])(\d*)$/;
@@ -29,7 +29,7 @@ function parseWithDecimalMark(text) {
 /**
  * Reads unsigned digits with any common separators as `{ value: Big }` or
  * `{ error }`. "1,250" is an integer where `isInteger`. Text with two readings is
- * a decimal if its mark is `decimalSeparator`, and otherwise an `ambiguous` error.
+ * an `ambiguous` error, unless decimals are allowed and its mark is `decimalSeparator`.
  */
 export function parseDecimal(text, { isInteger, decimalSeparator }) {
   const integer = parseInteger(text);
@@ -44,7 +44,7 @@ export function parseDecimal(text, { isInteger, decimalSeparator }) {
       Number(text.replace(ambiguousMark, '')),
       decimal.toNumber(),
     ];
-    return ambiguousMark === decimalSeparator
+    return !isInteger && ambiguousMark === decimalSeparator
       ? { value: decimal }
       : { error: { code: 'ambiguous', readings } };
   }

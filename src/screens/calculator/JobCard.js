@@ -65,6 +65,7 @@ function NameField() {
           placeholder={jobStrings.getDefaultName(size, productType)}
           placeholderTextColor={colors.textSecondary}
           maxFontSizeMultiplier={fontScaleLimits.title}
+          autoCorrect={false}
           returnKeyType="done"
           style={[fieldStyles.input, styles.nameContent, styles.name]}
           testID="job-name-field"
