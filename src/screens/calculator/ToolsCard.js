@@ -61,7 +61,11 @@ function ToolButton({ tool, isListRow, onPress }) {
       <Text variant="badge" color="primary" style={styles.label}>
         {tool.label}
       </Text>
-      <Caption isCentered numberOfLines={2} style={styles.summary}>
+      <Caption
+        isCentered
+        numberOfLines={2}
+        style={[styles.summary, tool === materialTool && styles.paperSummary]}
+      >
         {summary}
       </Caption>
     </Touchable>
@@ -106,4 +110,6 @@ const styles = StyleSheet.create({
   },
   label: { marginTop: spacing.xs },
   summary: { fontSize: 12 },
+  // A paper's label can fill its column and touch the next summary.
+  paperSummary: { paddingHorizontal: 2 },
 });
