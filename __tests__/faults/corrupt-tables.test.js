@@ -9,6 +9,7 @@ import {
   createFixtureLibraries,
   readStorage,
   recordInterruptions,
+  startFixtureSession,
   startSession,
   TABLE_NAMES,
 } from '../../test/faults/storage-snapshots';
@@ -23,6 +24,8 @@ function startWithTableText(tableName, text = TRUNCATED_TEXT) {
 }
 
 const getUnreadableTables = store => store.getState().session.unreadableTables;
+const getTable = (store, tableName) =>
+  convertDataToTables(store.getState().data)[tableName];
 const omitStatuses = jobs => jobs.map(job => ({ ...job, status: undefined }));
 
 describe.each(TABLE_NAMES)('the table %s', tableName => {
@@ -34,15 +37,16 @@ describe.each(TABLE_NAMES)('the table %s', tableName => {
   ])(
     'with %s is reported and loses nothing else',
     async (_, damagedRecords) => {
+      const { store: undamagedStore } = await startFixtureSession();
       const { store } = await startWithTableText(
         tableName,
         JSON.stringify(damagedRecords),
       );
 
       expect(getUnreadableTables(store)).toEqual([tableName]);
-      expect(
-        convertDataToTables(store.getState().data)[tableName],
-      ).toMatchObject(records);
+      expect(getTable(store, tableName)).toEqual(
+        getTable(undamagedStore, tableName),
+      );
     },
   );
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { getJobName } from '../../src/store/job-names';
 import { skipResizing } from '../../test/faults/import-image';
 import {
   createWriteFailures,
@@ -78,12 +79,20 @@ function expectConsistentState({ libraries, store }) {
   expect(findMissingFiles(candidateDesigns, filePaths)).toEqual([]);
 }
 
-function hasSameContent(job, previousJob) {
+function hasDefaultName(job, { data }) {
+  return job.name.startsWith(getJobName({ ...job, name: '' }, data.priceList));
+}
+
+function hasSameContent(job, previousJob, { state, previousState }) {
   const isSame = field => job[field] === previousJob[field];
   // A default name follows the size that replaces a deleted one.
+  const isDefaultNameUpdate =
+    !isSame('sizeId') &&
+    hasDefaultName(previousJob, previousState) &&
+    hasDefaultName(job, state);
   return (
     ['quantity', 'designId', 'backDesignId'].every(isSame) &&
-    (isSame('name') || !isSame('sizeId'))
+    (isSame('name') || isDefaultNameUpdate)
   );
 }
 
@@ -94,7 +103,8 @@ function expectOtherJobsKept(previousState, state, stepName) {
     state.data.jobs.some(
       job =>
         job.id === previousJob.id &&
-        (job.id === openJobId || hasSameContent(job, previousJob)),
+        (job.id === openJobId ||
+          hasSameContent(job, previousJob, { state, previousState })),
     );
   const lostJobs = previousState.data.jobs.filter(job => !isKept(job));
   expect(lostJobs.length).toBeLessThanOrEqual(

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  dragSlider,
   getField,
   getTotalText,
   pressButton,
@@ -39,6 +40,15 @@ describe('Save', () => {
     await pressButton('New job');
     await pressButton('Save');
     expect(readStoredJob(libraries).name).toBe('A5 flyer');
+  });
+
+  it('keeps a default name in step with the size', async () => {
+    const libraries = await renderCalculator(
+      buildJobData({ name: 'A5 flyer' }),
+    );
+    await dragSlider('size-slider', 1);
+    await pressButton('Save');
+    expect(readStoredJob(libraries).name).toBe('A4 flyer');
   });
 
   it('takes the live total and leaves the status alone', async () => {
