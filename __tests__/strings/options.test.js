@@ -5,6 +5,7 @@ it.each([
   ['Riverside blue', 2, 'both sides'],
   ['Full colour, two-sided', 2, ''],
   ['Black, 1 side', 1, ''],
+  ['Black, one side', 2, 'both sides'],
 ])('describes "%s" on %d sides as "%s"', (label, sides, expected) => {
   expect(optionStrings.formatSides({ label, sides })).toBe(expected);
 });

@@ -31,6 +31,11 @@ export const INK_LEVEL_LABELS = {
   heavy: 'Heavy',
 };
 
+const LABEL_PATTERNS_BY_SIDES = {
+  1: /\b(1|one|single)[ -]side/i,
+  2: /\b(2|two|both|double)[ -]side/i,
+};
+
 export const blackOnlyStrings = {
   label: 'Black ink only',
   hint: 'Previews and the ink estimate leave out colour.',
@@ -48,7 +53,7 @@ export const optionStrings = {
     ),
   /** Is empty for a label such as "Black, two-sided", which already says it. */
   formatSides({ label, sides }) {
-    if (/\bside[ds]?\b/i.test(label)) {
+    if (LABEL_PATTERNS_BY_SIDES[sides].test(label)) {
       return '';
     }
     return sides === 2 ? 'both sides' : 'one side';
